@@ -1,0 +1,54 @@
+import { groupBy } from '../groupBy.js'
+import { HOUR } from '../time.js'
+import { movementsIn, personIdOf } from './movements.js'
+import { closes, entriesAndExits, standingOf } from './standing.js'
+
+export const SERVER_SETTLES_AFTER_MS = 24 * HOUR
+
+// Longer than the server's span, because the server sends again only the trips that it knows a handset may have dropped.
+export const HANDSET_KEEPS_MS = 26 * HOUR
+
+function finishedTripsOfPerson (movements, before) {
+  const { history, entries, exits } = entriesAndExits(movements)
+  const isEntry = new Set(entries)
+  const isExit = new Set(exits)
+  const trips = []
+  let trip = []
+  let open = []
+
+  for (const [index, movement] of history.entries()) {
+    if (movement.time >= before || !movement.receivedAt) break
+    trip.push(movement)
+    if (isEntry.has(movement)) open.push(movement)
+    if (isExit.has(movement)) open = open.filter((entry) => !closes(movement, entry))
+
+    // An Out that follows stays with this trip: without its entry it would look suspect.
+    if (open.length === 0 && history[index + 1]?.direction !== 'out') {
+      trips.push(trip)
+      trip = []
+    }
+  }
+  return trips
+}
+
+function leavesRollAlone (trips, movements) {
+  const finished = new Set(trips.flat())
+  const rest = movements.filter((movement) => !finished.has(movement))
+  return standingOf(rest).openEntries.length === standingOf(movements).openEntries.length
+}
+
+/**
+ * The trips underground that ended before `before` and are wholly on the server, each as { ids, endTime }.
+ * The roll is the same without them, which is how it stays quick however long the mine's history grows.
+ */
+export function finishedTrips (tunnelId, items, before) {
+  return [...groupBy(movementsIn(tunnelId, items), personIdOf).values()]
+    .flatMap((movements) => {
+      const trips = finishedTripsOfPerson(movements, before)
+      return trips.length > 0 && leavesRollAlone(trips, movements) ? trips : []
+    })
+    .map((trip) => ({
+      ids: trip.map((movement) => movement.id),
+      endTime: trip.reduce((latest, movement) => Math.max(latest, movement.time), -Infinity)
+    }))
+}
