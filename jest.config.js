@@ -12,7 +12,8 @@ const PACKAGES_TO_TRANSFORM = [
   'react-error-boundary',
   'rettime',
   'until-async',
-  '@open-draft'
+  '@open-draft',
+  '@litertjs/[^/]+/dist'
 ]
 
 module.exports = {

@@ -12,6 +12,9 @@ const SIGHTING_IN_REASONS = ['notRecognised', 'visitor', 'addedAtRoll', 'already
 /** Visitors are known by their visit, everyone else by their employee id. */
 export const personIdOf = (record) => record.visitId ?? record.employeeId
 
+/** When a punch, sighting or roll entry is dated. */
+export const timeOfRecord = (record) => Date.parse(record.at ?? record.outAt ?? record.receivedAt)
+
 function movement (record, particulars) {
   const at = particulars.at ?? record.at
   return {

@@ -1,6 +1,6 @@
 import { groupBy } from '../groupBy.js'
 import { HOUR } from '../time.js'
-import { movementsIn, personIdOf } from './movements.js'
+import { MOVEMENT_ROUTES, movementsIn, personIdOf, timeOfRecord } from './movements.js'
 import { closes, entriesAndExits, standingOf } from './standing.js'
 
 export const SERVER_SETTLES_AFTER_MS = 24 * HOUR
@@ -42,13 +42,22 @@ function leavesRollAlone (trips, movements) {
  * The roll is the same without them, which is how it stays quick however long the mine's history grows.
  */
 export function finishedTrips (tunnelId, items, before) {
-  return [...groupBy(movementsIn(tunnelId, items), personIdOf).values()]
-    .flatMap((movements) => {
-      const trips = finishedTripsOfPerson(movements, before)
-      return trips.length > 0 && leavesRollAlone(trips, movements) ? trips : []
-    })
-    .map((trip) => ({
-      ids: trip.map((movement) => movement.id),
-      endTime: trip.reduce((latest, movement) => Math.max(latest, movement.time), -Infinity)
-    }))
+  const movements = movementsIn(tunnelId, items)
+
+  const trips = [...groupBy(movements, personIdOf).values()].flatMap((own) => {
+    const finished = finishedTripsOfPerson(own, before)
+    return finished.length > 0 && leavesRollAlone(finished, own) ? finished : []
+  })
+
+  // A mark-out's punch and an undone mark-out belong to no trip, so each goes by its own date.
+  const movementIds = new Set(movements.map(({ id }) => id))
+  const ignoredByRoll = items
+    .filter(({ route, record }) => MOVEMENT_ROUTES.includes(route) && record.tunnelId === tunnelId)
+    .filter(({ record }) => !movementIds.has(record.id) && record.receivedAt && timeOfRecord(record) < before)
+    .map(({ record }) => [{ id: record.id, time: timeOfRecord(record) }])
+
+  return [...trips, ...ignoredByRoll].map((trip) => ({
+    ids: trip.map(({ id }) => id),
+    endTime: trip.reduce((latest, { time }) => Math.max(latest, time), -Infinity)
+  }))
 }

@@ -1,0 +1,22 @@
+import { buildServer } from './buildServer.js'
+import { migrate, openDatabase } from './database/index.js'
+import { keepHouse } from './housekeeping.js'
+import { settingsFrom } from './settings.js'
+
+async function start () {
+  const { databaseUrl, host, port, https, trustProxy } = settingsFrom(process.env)
+  await migrate(databaseUrl)
+
+  const db = openDatabase(databaseUrl)
+  const app = buildServer(db, { https, trustProxy, logger: { level: process.env.LOG_LEVEL || 'warn' } })
+  app.addHook('onClose', db.close)
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close())
+
+  console.log(`Adit is listening at ${await app.listen({ host, port })}`)
+  keepHouse(db, app.log)
+}
+
+start().catch((error) => {
+  console.error(`Adit could not start: ${error.message || error.code}`)
+  process.exit(1)
+})

@@ -1,0 +1,59 @@
+import { enteredWhileClosed, insideAtClear, mayClockAt, personIdOf, rollEndTime } from '@adit/rules'
+
+import { insertInto, lock, sql } from '../database/index.js'
+import { Refusal } from '../http/Refusal.js'
+import { instant, uuid } from '../http/schemas.js'
+import { defineKind } from '../records/defineKind.js'
+import { tunnelLockKey } from './callOuts.js'
+import { readMovements } from './movements.js'
+import { withNames } from './names.js'
+
+/** Only the server raises an alarm. A handset posts one to acknowledge it. */
+export const alarms = defineKind({
+  route: 'alarms',
+  table: 'alarms',
+  required: { acknowledgedAt: instant },
+  optional: { acknowledgedBy: uuid },
+  storedFields: ['id', 'callOutId', 'tunnelId', 'kind', 'people', 'raisedAt', 'acknowledgedAt', 'acknowledgedBy'],
+
+  subjectOf: async ({ id }, lookUp) => ({ tunnel: await lookUp.tunnel((await lookUp.alarm(id)).tunnelId) }),
+  mayDo: (account, { tunnel }) => mayClockAt(account, tunnel.siteId),
+  rightsNeeded: 'Only a supervisor or superintendent of this site can acknowledge its alarms.',
+
+  admit () {
+    throw new Refusal(422, 'unknown', 'Only the server raises an alarm.')
+  }
+})
+
+const readRaised = (db, callOut) => db.rows(sql`
+  select kind, people from alarms
+  where call_out_id in (select id from call_outs where id = ${callOut.id} or merged_into = ${callOut.id})`)
+
+async function raise (tx, callOut, kind, rows) {
+  if (rows.length === 0) return
+  const alarm = { callOutId: callOut.id, tunnelId: callOut.tunnelId, kind, people: await withNames(tx, rows) }
+  await tx.row(insertInto('alarms', Object.keys(alarm), [alarm]))
+}
+
+/** Contests a clear, and raises what alarms are due, for `personIds` or for everyone. Running it again adds nothing. */
+export async function checkClear (db, callOut, personIds) {
+  const { tunnelId, clearedAt } = callOut
+  const items = await readMovements(db, { tunnelId, since: clearedAt, until: rollEndTime(callOut), personIds })
+  const inside = insideAtClear(callOut, items)
+  const entered = enteredWhileClosed(callOut, items)
+  if (inside.length === 0 && entered.length === 0) return
+
+  await db.transaction(async (tx) => {
+    await lock(tx, tunnelLockKey(tunnelId))
+    const raised = await readRaised(tx, callOut)
+
+    // A new name gets an alarm of its own. Added to an earlier one, it could be acknowledged by someone who never saw it.
+    const named = new Set(raised.filter(({ kind }) => kind === 'contested').flatMap(({ people }) => people.map(personIdOf)))
+    await raise(tx, callOut, 'contested', inside.filter((row) => !named.has(personIdOf(row))))
+    if (!raised.some(({ kind }) => kind === 'enteredClosed')) await raise(tx, callOut, 'enteredClosed', entered)
+
+    if (inside.length > 0) {
+      await tx.row(sql`update call_outs set contested = true where ${callOut.id} in (id, merged_into) and not contested`)
+    }
+  })
+}
