@@ -4,7 +4,7 @@ import { sampleRgb } from './sampling'
 export const FACE_INPUT_SIZE = 112
 
 // Where the model expects the eyes and the corners of the mouth, each pair from left to right in the picture.
-export const MODEL_LANDMARKS = [
+const MODEL_LANDMARKS = [
   { x: 38.2946, y: 51.6963 },
   { x: 73.5318, y: 51.5014 },
   { x: 41.5493, y: 92.3655 },

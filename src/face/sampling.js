@@ -1,4 +1,4 @@
-// These loops run 50,000 times a frame on an engine with no JIT, so they make no calls and build no objects.
+// The inner loops run 50,000 times a frame on an engine with no JIT, so they make no calls and build no objects.
 
 function sampleChannel (frame, channelIndex, grid, pixels) {
   'worklet'

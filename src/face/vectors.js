@@ -14,7 +14,8 @@ export function toUnitLength (vector) {
 }
 
 export function cosineSimilarity (a, b) {
-  return dotProduct(a, b) / (lengthOf(a) * lengthOf(b))
+  // Rounding can take a face's score against itself just past 1.
+  return Math.min(1, dotProduct(a, b) / (lengthOf(a) * lengthOf(b)))
 }
 
 /** The mean of several captures, at unit length. */
