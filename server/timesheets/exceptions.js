@@ -1,0 +1,51 @@
+import { LONGEST_SHIFT_MS } from '@adit/rules'
+
+import { insNotLeft } from './pairShifts.js'
+
+/** Each thing that can be wrong with a clocking, in the words of the page and the export. */
+export const PROBLEMS = {
+  noOut: 'No Out',
+  noIn: 'Out with no In',
+  rejected: 'Rejected by the geofence',
+  noFix: 'No fix',
+  sightingOnly: 'Sighting only',
+  moved: 'Changed tunnel with no Out',
+  onLeave: 'Worked during approved leave',
+  mocked: 'Mocked position',
+  timeInDoubt: 'Time in doubt',
+  inactiveEmployee: 'Deactivated employee',
+  rightsLost: 'Maker lost rights',
+  stillIn: 'Still clocked in',
+  undone: 'Mark-out undone',
+  setAside: 'Set aside'
+}
+
+const NOTHING_TO_DECIDE = ['stillIn', 'undone', 'setAside']
+
+function problemsInShift (clocking, shift, isOnLeave) {
+  const problems = []
+  if (shift.ins.length > 1 && insNotLeft(shift).includes(clocking)) problems.push('moved')
+  if (clocking === shift.start && isOnLeave(clocking.time)) problems.push('onLeave')
+  return problems
+}
+
+function whyInNoShift (clocking, openIns, now) {
+  if (clocking.leftOut) return clocking.leftOut
+  if (clocking.direction === 'out') return 'noIn'
+  return openIns.includes(clocking) && now - clocking.time < LONGEST_SHIFT_MS ? 'stillIn' : 'noOut'
+}
+
+/** What is wrong with a clocking, as keys of PROBLEMS. `pairing` comes from pairShifts. */
+export function problemsOf (clocking, pairing, { now, isOnLeave }) {
+  if (NOTHING_TO_DECIDE.includes(clocking.leftOut)) return [clocking.leftOut]
+
+  const shift = pairing.shiftOf.get(clocking)
+  const isVouchedFor = clocking.correction?.kind === 'count'
+  if (shift) return isVouchedFor ? [] : [...problemsInShift(clocking, shift, isOnLeave), ...clocking.doubts]
+
+  // A repeat of a clocking that is in no shift shares its exception.
+  const unpaired = pairing.originalOf.has(clocking) ? [] : [whyInNoShift(clocking, pairing.openIns, now)]
+  return isVouchedFor ? unpaired : [...unpaired, ...clocking.doubts]
+}
+
+export const needsDecision = (problems) => problems.some((problem) => !NOTHING_TO_DECIDE.includes(problem))
