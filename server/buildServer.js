@@ -2,6 +2,7 @@ import compress from '@fastify/compress'
 import Fastify from 'fastify'
 
 import { api } from './api.js'
+import { administratorsConsole } from './console/index.js'
 import { answerWithRefusal } from './http/errors.js'
 import { busy, Refusal } from './http/Refusal.js'
 import { ajvSettings, explainSchemaErrors } from './http/schemas.js'
@@ -32,5 +33,6 @@ export function buildServer (db, options = {}) {
 
   app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false })
   app.register(api, { db })
+  app.register(administratorsConsole, { db })
   return app
 }

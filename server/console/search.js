@@ -1,0 +1,13 @@
+import { join, sql } from '../database/index.js'
+
+const MOST_WORDS = 8
+
+/** SQL: every word of `search` is somewhere in `text`, whatever its accents, case and order. True with no search. */
+export function hasWords (text, search) {
+  if (!search) return sql`true`
+  const words = search.split(' ').slice(0, MOST_WORDS)
+  return join(words.map((word) => sql`strpos(lower(unaccent(${text})), lower(unaccent(${word}))) > 0`), ' and ')
+}
+
+/** SQL: `column` equals `value`. True when no value was chosen. */
+export const isChosen = (column, value) => value === null ? sql`true` : sql`${column} = ${value}`
