@@ -1,0 +1,10 @@
+import { createElement } from 'react'
+import { AppRegistry } from 'react-native'
+
+import { name } from './app.json'
+import { App } from './src/App'
+import { createPhoneDevice } from './src/device'
+
+const device = createPhoneDevice()
+
+AppRegistry.registerComponent(name, () => () => createElement(App, { device }))
