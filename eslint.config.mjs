@@ -30,7 +30,9 @@ const MISSING_PROPERTIES = [
   ...['abort', 'any', 'timeout'].map(property => ({ object: 'AbortSignal', property })),
   { object: 'Response', property: 'json' },
   { object: 'signal', property: 'reason' },
-  ...['getReader', 'throwIfAborted', 'unref'].map(property => ({ property }))
+  { object: 'Uint8Array', allowProperties: ['BYTES_PER_ELEMENT', 'from', 'of'] },
+  ...['getOrInsert', 'getOrInsertComputed', 'getReader', 'throwIfAborted', 'toBase64', 'toHex', 'unref']
+    .map(property => ({ property }))
 ].map(restriction => ({ ...restriction, message: NOT_ON_THE_PHONE }))
 
 const MISSING_FEATURES = [
