@@ -1,4 +1,4 @@
-import { devDatabaseUrl, prepareDatabase } from './database.mjs'
+import { devDatabaseUrl, prepareDatabase } from './stack/database.mjs'
 
 try {
   const isNew = await prepareDatabase(devDatabaseUrl(process.env))

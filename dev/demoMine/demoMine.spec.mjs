@@ -2,6 +2,8 @@ import { after, before, describe, it } from 'node:test'
 import { isOverstayed, metresOutsideFence } from '@adit/rules'
 import { expect } from 'expect'
 
+import { newToken } from '../../server/auth/secrets.js'
+import { createAdministrator } from '../../server/console/administrators/administrators.js'
 import { sql } from '../../server/database/index.js'
 import { readUnderground } from '../../server/roll/readRoll.js'
 import { loadSmallMine } from '../../test/support/smallMine.mjs'
@@ -96,6 +98,13 @@ describe('loading the demo mine', () => {
   it('is refused by a database that holds another mine', async (test) => {
     const db = await emptyDatabase(test)
     await loadSmallMine(db)
+
+    await expect(loadDemoMine(db)).rejects.toThrow('holds another mine')
+  })
+
+  it('is refused by a database that so far holds only its administrator', async (test) => {
+    const db = await emptyDatabase(test)
+    await createAdministrator(db, { number: 'A1', name: 'Ada Marsh', password: newToken() })
 
     await expect(loadDemoMine(db)).rejects.toThrow('holds another mine')
   })

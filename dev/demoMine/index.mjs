@@ -28,7 +28,7 @@ export function loadDemoMine (db, now = Date.now()) {
     await lock(tx, 'demo mine')
     if (await tx.row(sql`select from sites where id = ${NORTH_REEF.id}`)) return false
 
-    if (await tx.row(sql`select from sites union all select from leave_types`)) {
+    if (await tx.row(sql`select from sites union all select from administrators`)) {
       throw new Error('This database holds another mine. Set DATABASE_URL to an empty one for the demo mine.')
     }
     await store(tx, now)

@@ -1,6 +1,7 @@
 import { hashPassword } from '../../server/auth/secrets.js'
+import { createAdministrator } from '../../server/console/administrators/administrators.js'
 import { insertInto } from '../../server/database/index.js'
-import { PASSWORD } from './logins.mjs'
+import { ADMINISTRATOR, PASSWORD } from './logins.mjs'
 import { SITES } from './places.mjs'
 
 export async function storePlan (tx, mine) {
@@ -8,6 +9,7 @@ export async function storePlan (tx, mine) {
   const passwordHash = await hashPassword(PASSWORD)
   const accounts = Object.values(mine.accounts).map((account) => ({ ...account, passwordHash }))
 
+  await createAdministrator(tx, { number: ADMINISTRATOR.number, name: ADMINISTRATOR.fullName, password: PASSWORD })
   await insert('sites', ['id', 'name', 'timeZone', 'geofence', 'toleranceM'], SITES)
   await insert('leave_types', ['name'], mine.leaveTypes)
   await insert('crews', ['id', 'siteId', 'name'], mine.crews)

@@ -1,5 +1,5 @@
-import { DatabaseUnavailable, migrate, openDatabase, raw, sql } from '../server/database/index.js'
-import { loadDemoMine } from './demoMine/index.mjs'
+import { DatabaseUnavailable, migrate, openDatabase, raw, sql } from '../../server/database/index.js'
+import { loadDemoMine } from '../demoMine/index.mjs'
 
 const NO_SUCH_DATABASE = '3D000'
 
