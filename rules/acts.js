@@ -1,6 +1,8 @@
 // A record is made once, and a later post of the same id can only add one of the acts listed here.
 // That is why copies may arrive twice, late or in any order and still give the same record.
 
+import { withoutBorrowedEnding } from './roll/callOuts.js'
+
 const POSITION = ['lat', 'lng', 'accuracyM', 'usedMouthFix', 'mocked']
 const ORDERING = ['handsetId', 'sequence', 'closes']
 
@@ -15,7 +17,7 @@ const inState = (state) => (callOut) => callOut.state === state
 const RECORDS = {
   punches: {
     make: { by: 'capturedBy', at: 'at' },
-    stated: ['employeeId', 'tunnelId', 'direction', 'matchScore', 'rollEntryId', ...POSITION, ...ORDERING],
+    stated: ['employeeId', 'tunnelId', 'direction', 'matchScore', 'withoutOpenIn', 'rollEntryId', ...POSITION, ...ORDERING],
     later: []
   },
   sightings: {
@@ -91,7 +93,7 @@ export const actsIn = (route, record) =>
  * `acts` were applied. `blocked` came too late, as a withdrawal does after a decision.
  */
 export function applyPost (route, held, posted) {
-  const record = { ...held }
+  const record = { ...withoutBorrowedEnding(held, posted) }
   const acts = []
   const blocked = []
 
@@ -112,7 +114,8 @@ export function applyPost (route, held, posted) {
 /** The fields in which a posted copy denies what the held record says. A field left empty denies nothing. */
 export function contradictedFields (route, held, posted) {
   const { make, stated, later } = RECORDS[route]
-  const doneInBoth = later.filter((act) => !act.firstStands && act.isDone(held) && act.isDone(posted))
+  const copies = [withoutBorrowedEnding(held, posted), posted]
+  const doneInBoth = later.filter((act) => !act.firstStands && copies.every(act.isDone))
 
   return [...stated, ...[make, ...doneInBoth].flatMap((act) => [act.by, act.at])]
     .filter((field) => posted[field] != null && JSON.stringify(posted[field]) !== JSON.stringify(held[field]))

@@ -7,5 +7,10 @@ export const LIMITS = {
   longestPassword: 200,
   signatureBytes: 200 * 1024,
   fenceCorners: 1000,
-  batchItems: 500
+  recordBytes: 512 * 1024,
+  batchBytes: 5 * 1024 * 1024,
+  batchItems: 500,
+  jsonDepth: 16,
+  jsonContainers: 10_000,
+  jsonValues: 200_000
 }

@@ -4,16 +4,12 @@ import { sessionRoutes, signInRoutes } from './auth/routes.js'
 import { requireSession } from './auth/sessions.js'
 import { feedRoutes } from './feed/routes.js'
 import { healthRoutes } from './health/routes.js'
+import { acceptOnlyJson } from './http/json.js'
+import { shedLargeLoads } from './http/memory.js'
+import { openApiSettings } from './http/openApi.js'
 import { leaveRoutes } from './leave/routes.js'
 import { recordRoutes } from './records/routes.js'
 import { rollRoutes } from './roll/routes.js'
-
-const OPENAPI = {
-  openapi: '3.1.0',
-  info: { title: 'Adit', version: '1', description: 'A refusal is { code, message }.' },
-  components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
-  security: [{ token: [] }]
-}
 
 async function signedInRoutes (app, { db }) {
   app.decorateRequest('session', null)
@@ -23,7 +19,10 @@ async function signedInRoutes (app, { db }) {
 
 /** The JSON routes that handsets and terminals call. */
 export async function api (app, { db }) {
-  await app.register(swagger, { openapi: OPENAPI })
+  acceptOnlyJson(app)
+  shedLargeLoads(app)
+
+  await app.register(swagger, openApiSettings)
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger())
 
   for (const routes of [healthRoutes, signInRoutes, signedInRoutes]) app.register(routes, { db })

@@ -1,13 +1,14 @@
+import { LIMITS } from '@adit/rules'
 import compress from '@fastify/compress'
 import Fastify from 'fastify'
 
 import { api } from './api.js'
 import { administratorsConsole } from './console/index.js'
 import { answerWithRefusal } from './http/errors.js'
+import { withoutSecrets } from './http/logging.js'
 import { busy, Refusal } from './http/Refusal.js'
 import { ajvSettings, explainSchemaErrors } from './http/schemas.js'
 
-const BODY_BYTES = 512 * 1024
 const REQUEST_TIMEOUT_MS = 120_000
 const MOST_QUERIES_WAITING = 1000
 
@@ -17,9 +18,10 @@ export function buildServer (db, options = {}) {
     ajv: ajvSettings,
     schemaErrorFormatter: explainSchemaErrors,
     frameworkErrors: answerWithRefusal,
-    bodyLimit: BODY_BYTES,
+    bodyLimit: LIMITS.recordBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    ...options
+    ...options,
+    logger: withoutSecrets(options.logger)
   })
 
   app.setErrorHandler(answerWithRefusal)

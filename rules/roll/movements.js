@@ -28,6 +28,7 @@ function movement (record, particulars) {
     handsetId: Number.isInteger(record.sequence) ? record.handsetId : null,
     sequence: record.sequence ?? 0,
     closes: record.closes ?? [],
+    isMadeWithoutRights: Boolean(record.flags?.includes('madeWithoutRights')),
     direction: record.direction,
     recordedBy: record.capturedBy,
     isPunch: false,
@@ -79,13 +80,20 @@ const READERS = {
   })
 }
 
+// A scanned entry only stands in for its record until that arrives.
+function withoutSpentScans (movements) {
+  if (!movements.some(({ isHandedOver }) => isHandedOver)) return movements
+  const heldIds = new Set(movements.filter(({ isHandedOver }) => !isHandedOver).map(({ id }) => id))
+  return movements.filter(({ id, isHandedOver }) => !isHandedOver || !heldIds.has(id))
+}
+
 /** The movements in one tunnel among `items`, each a { route, record }, with its visitors' sign-outs at the gate. */
 export function movementsIn (tunnelId, items) {
   const inTunnel = items.filter(({ route, record }) => record.tunnelId === tunnelId && route in READERS)
   const visitIds = new Set(inTunnel.map(({ record }) => record.visitId))
   const visits = items.filter(({ route, record }) => route === 'visits' && visitIds.has(record.id))
 
-  return [...inTunnel, ...visits].map(({ route, record }) => READERS[route](record)).filter(Boolean)
+  return withoutSpentScans([...inTunnel, ...visits].map(({ route, record }) => READERS[route](record)).filter(Boolean))
 }
 
 /** Whether a record could put a name on someone's roll. Any Out punch could, for it may turn out suspect. */

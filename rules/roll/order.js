@@ -1,4 +1,4 @@
-const byText = (a, b) => (a > b) - (a < b)
+export const byText = (a, b) => (a > b) - (a < b)
 
 /**
  * One person's movements, oldest first. Dates decide, except where a clock is shown to be wrong: a movement is moved

@@ -10,6 +10,7 @@ const hasTrustedTime = (movement) => Boolean(movement.receivedAt) && !movement.t
 
 /** An exit closes an entry only when it is known to be later. Nothing else ever closes one. */
 export function closes (exit, entry) {
+  if (exit.isMadeWithoutRights) return false
   if (exit.closes.includes(entry.id)) return true
   if (exit.handsetId && exit.handsetId === entry.handsetId && exit.sequence !== entry.sequence) {
     return exit.sequence > entry.sequence

@@ -12,9 +12,10 @@ const noteUser = (account) => sql`
   last_account_id = ${account.id},
   clocking_site_ids = array(select distinct unnest(handsets.clocking_site_ids || ${clockingSitesOf(account)}::uuid[]))`
 
-export async function isKnownHandset (db, { id, secret }) {
-  return Boolean(await db.row(sql`select from handsets where id = ${id} and secret_hash = ${hashToken(secret)}`))
-}
+/** A handset in good standing, as { id, accountIds }: the accounts that have signed in on it. */
+export const findKnownHandset = (db, { id, secret }) => db.row(sql`
+  select id, array(select account_id from sign_ins where handset_id = handsets.id) as account_ids
+  from handsets where id = ${id} and secret_hash = ${hashToken(secret)} and revoked_at is null`)
 
 /** Ties a handset's id to its secret at first sight, and notes that the account has signed in on it. */
 export async function admitHandset (tx, { id, name, secret }, account) {

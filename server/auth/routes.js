@@ -1,9 +1,10 @@
 import { LIMITS } from '@adit/rules'
 
-import { readPack } from '../feed/readPack.js'
-import { fields, text, uuid } from '../http/schemas.js'
+import { withPack } from '../feed/pack.js'
+import { count, fields, text, uuid } from '../http/schemas.js'
 import { endSession } from './sessions.js'
 import { changePassword, signIn } from './signIn.js'
+import { signInAnswer } from './signInAnswer.js'
 
 const SIGN_IN_BODY_BYTES = 8 * 1024
 
@@ -16,11 +17,12 @@ export async function signInRoutes (app, { db }) {
     schema: {
       summary: 'Signs in, and answers with a token, the account and the reference pack.',
       security: [],
-      body: fields({ employeeNumber: text(), password }, { handset })
+      body: fields({ employeeNumber: text(), password }, { handset }),
+      answers: { 200: { description: 'Signed in.', ...signInAnswer } }
     }
-  }, async (request) => {
-    const session = await signIn(db, request.body, request.ip)
-    return { ...session, ...await readPack(db, session.account) }
+  }, async (request, reply) => {
+    const answer = await withPack(db, await signIn(db, request.body, request.ip))
+    return reply.type('application/json; charset=utf-8').send(answer)
   })
 }
 
@@ -28,11 +30,14 @@ export async function sessionRoutes (app, { db }) {
   app.post('/auth/password', {
     schema: {
       summary: 'Changes the account\'s own password, and ends its other sessions.',
-      body: fields({ currentPassword: password, newPassword: { ...password, minLength: LIMITS.shortestPassword } })
+      body: fields({ currentPassword: password, newPassword: { ...password, minLength: LIMITS.shortestPassword } }),
+      answers: { 200: { description: 'Changed. This token stays good.', ...fields({ credentialVersion: count }) } }
     }
   }, (request) => changePassword(db, request.session, request.body))
 
-  app.post('/auth/logout', { schema: { summary: 'Revokes the token.' } }, async (request, reply) => {
+  app.post('/auth/logout', {
+    schema: { summary: 'Revokes the token.', answers: { 204: { description: 'Signed out.', type: 'null' } } }
+  }, async (request, reply) => {
     await endSession(db, request.session)
     return reply.code(204).send()
   })

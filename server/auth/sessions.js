@@ -30,13 +30,15 @@ async function findSessions (db, tokenHashes) {
   const rows = await db.rows(sql`
     select accounts.*, token_hash, handset_id, now(),
       sessions.credential_version = accounts.credential_version and expires_at > now() as is_current,
-      (select revoked_at from handsets where id = handset_id)
-    from sessions join accounts_with_rights accounts on accounts.id = account_id
+      revoked_at, case when pending = 0 then last_heard_at end as nothing_waiting_at
+    from sessions
+    join accounts_with_rights accounts on accounts.id = account_id
+    left join handsets on handsets.id = handset_id
     where token_hash = any(${tokenHashes})`)
   return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash.equals(tokenHash)))
 }
 
-/** An onRequest hook that sets `request.session` to { account, handsetId, tokenHash, now }, or answers 401. */
+/** An onRequest hook that sets `request.session`, or answers 401. */
 export function requireSession (db) {
   const findSession = gathered((tokenHashes) => findSessions(db, tokenHashes))
 
@@ -46,6 +48,7 @@ export function requireSession (db) {
 
     if (found?.revokedAt) throw new Refusal(401, 'handsetRevoked', HANDSET_REVOKED)
     if (!found?.isCurrent) throw sessionEnded()
-    request.session = { account: accountOf(found), handsetId: found.handsetId, tokenHash: found.tokenHash, now: found.now }
+    const { handsetId, tokenHash, now, nothingWaitingAt } = found
+    request.session = { account: accountOf(found), handsetId, tokenHash, now, nothingWaitingAt }
   }
 }

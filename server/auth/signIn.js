@@ -1,24 +1,25 @@
 import { sql } from '../database/index.js'
 import { Refusal } from '../http/Refusal.js'
 import { accountOf } from './accounts.js'
-import { admitHandset, isKnownHandset } from './handsets.js'
+import { admitHandset, findKnownHandset } from './handsets.js'
 import { hashPassword } from './secrets.js'
 import { sessionEnded, startSession } from './sessions.js'
 import { tryPassword } from './tryPassword.js'
 
 export async function signIn (db, { employeeNumber, password, handset }, address) {
-  const number = employeeNumber.trim()
+  // A number that does not exist takes the same steps as one that does, so that nothing tells them apart.
   const found = await db.row(sql`
-    select accounts.* from accounts_with_rights accounts join employees on employees.id = employee_id
-    where lower(number) = lower(${number})`)
+    select typed_number, accounts.* from lower(${employeeNumber.trim()}) as typed_number
+    left join employees on lower(number) = typed_number
+    left join accounts_with_rights accounts on employee_id = employees.id`)
 
-  // A handset that has signed in before has an allowance of its own, so nobody can lock it out from elsewhere.
-  const knownHandsetId = handset && await isKnownHandset(db, handset) ? handset.id.toLowerCase() : null
+  // An account has an allowance of its own on each handset that it has used, so nobody can lock it out from elsewhere.
+  const known = handset && await findKnownHandset(db, handset)
   const isRight = await tryPassword(db, {
-    login: `${found?.id ?? number.toLowerCase()} on ${knownHandsetId}`,
-    source: knownHandsetId ?? address,
+    login: `${found.typedNumber} on ${known?.accountIds.includes(found.id) ? known.id : 'any other handset'}`,
+    source: known?.id ?? address,
     password,
-    passwordHash: found?.passwordHash
+    passwordHash: found.passwordHash
   })
   if (!isRight) throw new Refusal(401, 'wrongCredentials', 'Wrong credentials')
   if (found.disabled) throw new Refusal(403, 'accountDisabled', 'Account disabled')

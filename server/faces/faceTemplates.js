@@ -1,8 +1,10 @@
 import { FACE_MODEL_ID, FACE_VECTOR_LENGTH, mayClockAt } from '@adit/rules'
 
 import { sql } from '../database/index.js'
-import { count, instant, listOf, number, text, uuid } from '../http/schemas.js'
+import { count, instant, listOf, number, orNull, text, uuid } from '../http/schemas.js'
 import { defineKind } from '../records/defineKind.js'
+
+const vector = { ...listOf(number(-1000, 1000), FACE_VECTOR_LENGTH), minItems: FACE_VECTOR_LENGTH }
 
 /** Erases an employee's vectors, all but that of `keptId`. The feed then takes them off every handset. */
 export const retireTemplates = (db, employeeId, keptId = null) => db.rows(sql`
@@ -13,14 +15,10 @@ export const retireTemplates = (db, employeeId, keptId = null) => db.rows(sql`
 export const faceTemplates = defineKind({
   route: 'face-templates',
   table: 'face_templates',
-  required: {
-    employeeId: uuid,
-    vector: { ...listOf(number(-1000, 1000), FACE_VECTOR_LENGTH), minItems: FACE_VECTOR_LENGTH },
-    version: count,
-    enrolledAt: instant
-  },
+  summary: 'Enrols a face. The latest enrolment of an employee replaces the others.',
+  required: { employeeId: uuid, vector, version: count, enrolledAt: instant },
   optional: { enrolledBy: uuid, modelId: text(), consentAt: instant },
-  derived: ['retiredAt'],
+  derived: { vector: { ...orNull(vector), description: 'Null once replaced or deleted.' }, retiredAt: orNull(instant) },
 
   subjectOf: async (template, lookUp) => ({ employee: await lookUp.employee(template.employeeId) }),
   mayDo: (account, { employee }) => mayClockAt(account, employee.homeSiteId),

@@ -18,7 +18,7 @@ const readRows = (db, session, source, { from, to, after, limit }) => db.rows(sq
     where ${source.isSeen(session)} and ${from ? changedBetween(from, to) : source.isNeeded(session)}
       ${after ? sql`and id > ${after}` : empty}
   )
-  select ${source.select(session)} from ${raw(source.table)}
+  select ${source.select(session, to)} from ${raw(source.table)}
   where id = any(array(select id from wanted order by id limit ${limit})) order by id`)
 
 const startOf = (source, position) => position.from ?? (source.packName ? position.packFrom : null)

@@ -1,6 +1,8 @@
 import { noteHeard } from '../auth/handsets.js'
+import { boolean, fields, instant, listOf, oneOf, text, uuid } from '../http/schemas.js'
 import { badCursor, cursorSchema, parseCursor } from './cursor.js'
 import { openFeed } from './readChanges.js'
+import { SOURCES } from './sources.js'
 
 const INVALID_TEXT_REPRESENTATION = '22P02'
 
@@ -15,6 +17,17 @@ const querystring = {
   }
 }
 
+const route = oneOf(...SOURCES.map((source) => source.route))
+
+const page = fields({
+  changes: listOf(fields({ route, record: { ...fields({ id: uuid }), description: 'The whole record as it now stands.' } })),
+  cursor: { type: 'string' },
+  more: { ...boolean, description: 'True if another page is waiting.' },
+  replaces: { ...listOf(route), description: 'The routes that are being sent whole, from this page on.' },
+  epoch: { ...text(), description: 'Changes when the database has been restarted or restored.' },
+  serverTime: instant
+})
+
 const numberOrNull = (text) => text ? Number(text) : null
 
 // Only PostgreSQL can tell whether the numbers in a cursor make a snapshot.
@@ -24,7 +37,11 @@ function blameCursor (error) {
 
 export async function feedRoutes (app, { db }) {
   app.get('/changes', {
-    schema: { summary: 'A page of the changes that the account may see.', querystring }
+    schema: {
+      summary: 'The changes that the account may see.',
+      querystring,
+      answers: { 200: { description: 'One page of them.', ...page } }
+    }
   }, async (request) => {
     const { query, session } = request
     const cursor = query.cursor ? parseCursor(query.cursor) : null

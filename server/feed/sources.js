@@ -104,7 +104,9 @@ export const SOURCES = [
   source({
     route: 'handsets',
     table: 'handsets',
-    select: () => sql`id, name, clocking_site_ids, last_heard_at, pending, revoked_at, last_account_id,
+    // A handset that was heard after this run of pages began may have brought entries that are not in it.
+    select: (session, upTo) => sql`id, name, clocking_site_ids, last_heard_at, revoked_at, last_account_id,
+      case when pg_visible_in_snapshot(changed_in, ${upTo}) then pending end as pending,
       (select full_name from accounts join employees on employees.id = employee_id where accounts.id = last_account_id)
         as last_user_name`,
     isFor: clocksCrews,

@@ -13,6 +13,7 @@ export class Refusal extends Error {
 
 export const forbidden = (message) => new Refusal(403, 'forbidden', message)
 export const malformed = (message) => new Refusal(400, 'malformed', message)
+export const tooLarge = (limit) => new Refusal(413, 'tooLarge', `The request is larger than the limit of ${limit}.`)
 export const busy = () => new Refusal(503, 'busy', 'The server is busy. Try again in a moment.')
 
 /** The promise's value, or the Refusal that it rejects with. Any other error is thrown on. */

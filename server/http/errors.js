@@ -1,14 +1,11 @@
 import { DatabaseUnavailable } from '../database/index.js'
-import { Refusal } from './Refusal.js'
+import { Refusal, tooLarge } from './Refusal.js'
 
 /** What to tell the caller about any error. Only a fault of the server's own is logged. */
 export function refusalFor (error, request) {
   if (error instanceof Refusal) return error
 
-  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    const limitKb = Math.floor(request.routeOptions.bodyLimit / 1024)
-    return new Refusal(413, 'tooLarge', `The request is larger than the limit of ${limitKb} KB.`)
-  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return tooLarge(`${Math.floor(request.routeOptions.bodyLimit / 1024)} KB`)
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal(error.statusCode, 'malformed', error.message)
 
   // The stack alone: PostgreSQL's other fields quote whole rows, templates and password hashes among them.

@@ -4,7 +4,7 @@ import { isExists } from 'date-fns/isExists'
 import { malformed } from './Refusal.js'
 
 const DAY = /^((?:19|2\d)\d\d)-(\d\d)-(\d\d)$/
-const TIME_WITH_OFFSET = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):?[0-5]\d)$/
+const TIME_WITH_OFFSET = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4])(:?[0-5]\d)?)$/
 
 function isDay (text) {
   const [, year, month, day] = (DAY.exec(text) ?? []).map(Number)
@@ -49,9 +49,9 @@ export const count = { type: 'integer', minimum: 0, maximum: 2 ** 31 - 1 }
 export const text = (maxLength = LIMITS.nameLength) => ({ type: 'string', format: 'text', maxLength })
 export const number = (minimum, maximum) => ({ type: 'number', minimum, maximum })
 export const oneOf = (...values) => ({ type: 'string', enum: values })
-export const listOf = (items, maxItems) => ({ type: 'array', items, maxItems })
+export const listOf = (items, maxItems) => ({ type: 'array', items, ...(maxItems && { maxItems }) })
 
-const orNull = (schema) => ({ ...schema, type: [schema.type, 'null'] })
+export const orNull = (schema) => ({ ...schema, type: [schema.type, 'null'] })
 
 /** An object whose `optional` fields may be left out or null. */
 export const fields = (required, optional = {}) => ({

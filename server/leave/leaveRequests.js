@@ -2,7 +2,7 @@ import { handlesLeaveOf, leaveProblems, LIMITS } from '@adit/rules'
 
 import { sql } from '../database/index.js'
 import { forbidden, Refusal, refuseFirstProblem } from '../http/Refusal.js'
-import { day, instant, oneOf, text, uuid } from '../http/schemas.js'
+import { day, instant, oneOf, orNull, text, uuid } from '../http/schemas.js'
 import { defineKind } from '../records/defineKind.js'
 
 const MESSAGES = {
@@ -22,6 +22,7 @@ export const isLeaveSeenBy = (account) =>
 export const leaveRequests = defineKind({
   route: 'leave-requests',
   table: 'leave_requests',
+  summary: 'Files a leave request, or withdraws a pending one.',
   required: {
     employeeId: uuid,
     type: text(),
@@ -30,7 +31,7 @@ export const leaveRequests = defineKind({
     status: oneOf('pending', 'approved', 'rejected', 'withdrawn')
   },
   optional: { filedBy: uuid, reason: text(LIMITS.reasonLength), withdrawnAt: instant, withdrawnBy: uuid },
-  derived: ['decidedAt', 'decisionReason'],
+  derived: { decidedAt: orNull(instant), decisionReason: orNull(text(LIMITS.reasonLength)) },
 
   subjectOf: async (request, lookUp) => ({ employee: await lookUp.employee(request.employeeId) }),
   mayDo: (account, { employee }) => handlesLeaveOf(account, employee),

@@ -41,13 +41,13 @@ select accounts.*,
 from accounts;
 
 -- A handset may upload, days later, what an account recorded under a right that it has since lost.
-create table former_rights (
+create table rights_ever_held (
   account_id uuid not null references accounts,
   role text not null,
   site_id uuid not null references sites,
-  lost_at timestamptz not null default now()
+  lost_at timestamptz,
+  primary key (account_id, role, site_id)
 );
-create index on former_rights (account_id);
 
 create table handsets (
   id uuid primary key,
@@ -90,17 +90,15 @@ begin
   if new.password_hash <> old.password_hash or new.disabled <> old.disabled then
     new.credential_version := old.credential_version + 1;
   end if;
-  if new.role <> old.role then
-    insert into former_rights (account_id, role, site_id)
-    select old.id, old.role, site_id from account_sites where account_id = old.id;
-  end if;
   return new;
 end $$;
 
-create function note_lost_site() returns trigger language plpgsql as $$
+create function note_rights() returns trigger language plpgsql as $$
 begin
-  insert into former_rights (account_id, role, site_id)
-  select id, role, old.site_id from accounts where id = old.account_id;
+  update rights_ever_held set lost_at = now() where account_id = new.id and lost_at is null;
+  insert into rights_ever_held (account_id, role, site_id)
+  select id, role, site_id from accounts join account_sites on account_id = id where id = new.id and not disabled
+  on conflict (account_id, role, site_id) do update set lost_at = null;
   return null;
 end $$;
 
@@ -111,7 +109,11 @@ begin
 end $$;
 
 create trigger note_change before update on accounts for each row execute function note_account_change();
-create trigger note_loss after delete on account_sites for each row execute function note_lost_site();
+
+-- At commit, because half-way through a change of both role and site an account has a right that it was never given.
+create constraint trigger note_rights after update on accounts
+  deferrable initially deferred for each row execute function note_rights();
+
 create trigger stamp after insert or delete on account_sites for each row execute function stamp_account();
 create trigger stamp after insert or delete on account_crews for each row execute function stamp_account();
 create trigger stamp before update on accounts for each row execute function stamp_change();

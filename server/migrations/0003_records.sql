@@ -53,6 +53,8 @@ create table call_outs (
   reopened_at timestamptz,
   reopened_by uuid references accounts,
   merged_into uuid references call_outs,
+  -- The call-out whose clear or cancellation ended this one too.
+  ended_with uuid references call_outs,
   contested boolean not null default false,
   check ((state = 'cleared') = (cleared_at is not null and cleared_by is not null)),
   check ((state = 'cancelled') = (cancelled_at is not null and cancelled_by is not null)),

@@ -4,11 +4,12 @@ import { malformed } from '../http/Refusal.js'
 import { boolean, instant, number, oneOf, uuid } from '../http/schemas.js'
 import { closes, defineKind } from '../records/defineKind.js'
 import { recordedAtTunnel } from '../roll/recordedAtTunnel.js'
-import { flagAgainstEarlierPunches } from './flagAgainstEarlier.js'
+import { flagAgainstNeighbours } from './flagAgainstNeighbours.js'
 
 export const punches = defineKind({
   route: 'punches',
   table: 'punches',
+  summary: 'Clocks someone in or out. The server judges the position against the fence.',
   required: { employeeId: uuid, tunnelId: uuid, direction: oneOf('in', 'out'), at: instant },
   optional: {
     lat: number(-90, 90),
@@ -23,7 +24,7 @@ export const punches = defineKind({
     capturedBy: uuid,
     closes
   },
-  derived: ['geoStatus'],
+  derived: { geoStatus: oneOf('accepted', 'rejected', 'noFix') },
   ...recordedAtTunnel,
 
   async admit (punch, { subject: { tunnel, employee }, lookUp }) {
@@ -37,5 +38,5 @@ export const punches = defineKind({
     return { ...punch, geoStatus, flags, mocked: Boolean(punch.mocked), usedMouthFix: Boolean(punch.usedMouthFix) }
   },
 
-  beforeInsert: flagAgainstEarlierPunches
+  beforeInsert: flagAgainstNeighbours
 })

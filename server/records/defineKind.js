@@ -1,6 +1,12 @@
-import { boolean, fields, listOf, uuid } from '../http/schemas.js'
+import { boolean, fields, instant, listOf, oneOf, uuid } from '../http/schemas.js'
 
 const sequence = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER }
+
+const ARRIVAL = {
+  flags: listOf(oneOf('repeat', 'mocked', 'inactiveEmployee', 'rightsLost', 'madeWithoutRights')),
+  uploadedBy: uuid,
+  receivedAt: instant
+}
 
 export const closes = listOf(uuid, 5000)
 
@@ -8,8 +14,9 @@ export const closes = listOf(uuid, 5000)
  * Describes one kind of record to storePosts.
  *
  * route, table          where it is posted and where it is kept
+ * summary               what posting it does, for the OpenAPI document
  * required, optional    the schemas of the fields that a handset states
- * derived               the fields that the server adds
+ * derived               the schemas of those that the server adds
  * subjectOf             looks up what the record is about, and refuses what is unknown
  * mayRead, mayDo        whether an account may see a record about that subject, or act on it
  * rightsNeeded          what to tell an account that may not
@@ -24,11 +31,13 @@ export const closes = listOf(uuid, 5000)
  * explainTooLate        what to say of an act that the record's state no longer allows
  * lockKeyOf, afterWrite for a kind whose records affect each other: they are stored one at a time, under that lock
  */
-export function defineKind ({ required, optional, derived = [], ...kind }) {
+export function defineKind ({ required, optional, derived = {}, ...kind }) {
   const schema = fields({ id: uuid, ...required }, { ...optional, handsetId: uuid, sequence, timeInDoubt: boolean })
+  const storedSchema = kind.storedSchema ?? { ...schema, properties: { ...schema.properties, ...derived, ...ARRIVAL } }
   return {
     schema,
-    storedFields: [...Object.keys(schema.properties), ...derived, 'flags', 'uploadedBy', 'receivedAt'],
+    storedSchema,
+    storedFields: Object.keys(storedSchema.properties),
     mayRead: kind.mayDo,
     admit: (record) => record,
     amend: (record) => record,

@@ -1,30 +1,39 @@
 import { LIMITS } from '@adit/rules'
 
+import { refusalFor } from '../http/errors.js'
 import { gathered } from '../http/gathered.js'
-import { Refusal } from '../http/Refusal.js'
-import { explainSchemaErrors, fields, listOf } from '../http/schemas.js'
+import { Refusal, tooLarge } from '../http/Refusal.js'
+import { count, explainSchemaErrors, fields, listOf } from '../http/schemas.js'
 import { kindAt, KINDS } from './kinds.js'
 import { storePosts } from './storePosts.js'
 
-const BATCH_BODY_BYTES = 5 * 1024 * 1024
+const ROUTES = KINDS.map(({ route }) => route).join(', ')
 
 // Each item is checked against its own route's schema, so that one bad item does not refuse the rest.
-const batchItem = { description: '{ route, record }, where route is such as "punches"' }
+const batchItem = { description: `{ route, record }, where route is one of: ${ROUTES}` }
+const batchResult = fields({ status: count, body: { type: 'object', description: 'The record as stored, or a refusal.' } })
 
 function readBatchItem (request, item) {
   const kind = kindAt(item?.route)
-  if (!kind) return new Refusal(404, 'notFound', `"route" must be one of: ${KINDS.map(({ route }) => route).join(', ')}.`)
+  if (!kind) return new Refusal(404, 'notFound', `"route" must be one of: ${ROUTES}.`)
+  if (Buffer.byteLength(JSON.stringify(item)) > LIMITS.recordBytes) return tooLarge(`${LIMITS.recordBytes / 1024} KB`)
 
   const isValid = request.compileValidationSchema(kind.schema)
   return isValid(item.record) ? { kind, body: item.record, session: request.session } : explainSchemaErrors(isValid.errors)
 }
 
 export async function recordRoutes (app, { db }) {
+  const storeAll = (uploads) => storePosts(db, uploads, (error) => refusalFor(error, { log: app.log }))
+
   for (const kind of KINDS) {
-    const store = gathered((uploads) => storePosts(db, uploads))
+    const store = gathered(storeAll)
 
     app.post(`/${kind.route}`, {
-      schema: { summary: 'Stores one record, and answers with it as stored.', body: kind.schema }
+      schema: {
+        summary: kind.summary,
+        body: kind.schema,
+        answers: { '2xx': { description: 'The record as stored: 201 if it is new, 200 if not.', ...kind.storedSchema } }
+      }
     }, async (request, reply) => {
       const { status, body } = await store({ kind, body: request.body, session: request.session })
       return reply.code(status).send(body)
@@ -32,14 +41,15 @@ export async function recordRoutes (app, { db }) {
   }
 
   app.post('/batch', {
-    bodyLimit: BATCH_BODY_BYTES,
+    bodyLimit: LIMITS.batchBytes,
     schema: {
       summary: 'Stores many records, and answers for each as its own route would.',
-      body: fields({ items: listOf(batchItem, LIMITS.batchItems) })
+      body: fields({ items: listOf(batchItem, LIMITS.batchItems) }),
+      answers: { 200: { description: 'One result for each item, in order.', ...fields({ results: listOf(batchResult) }) } }
     }
   }, async (request) => {
     const items = request.body.items.map((item) => readBatchItem(request, item))
-    const stored = await storePosts(db, items.filter((item) => !(item instanceof Refusal)))
+    const stored = await storeAll(items.filter((item) => !(item instanceof Refusal)))
     return { results: items.map((item) => item instanceof Refusal ? { status: item.status, body: item.body } : stored.shift()) }
   })
 }

@@ -1,15 +1,19 @@
-import { actsIn, applyPost, contradictedFields } from '@adit/rules'
+import { applyPost, contradictedFields } from '@adit/rules'
 
 import { columns, empty, raw, sql, updateRow } from '../database/index.js'
 import { Refusal } from '../http/Refusal.js'
-import { authoriseActs, authoriseCopy } from './authority.js'
+import { authoriseActs, authoriseCopy, findActor } from './authority.js'
 
-export const readHeld = (db, kind, ids, locking = empty) =>
-  db.rows(sql`select ${columns(kind.storedFields)} from ${raw(kind.table)} where id = any(${ids}) ${locking}`)
+/** Stored records of one kind, by id. */
+export async function readHeld (db, kind, ids, locking = empty) {
+  const records = await db.rows(sql`
+    select ${columns(kind.storedFields)} from ${raw(kind.table)} where id = any(${ids}) ${locking}`)
+  return new Map(records.map((record) => [record.id, record]))
+}
 
 /** What the copy adds to the held record, as { record, acts }. Null if it adds nothing. */
-function changeFrom ({ kind, stated, record: posted }, held) {
-  const contradicted = contradictedFields(kind.route, held, kind.claimsOf?.(stated, held) ?? stated)
+function changeFrom ({ kind, subject, stated, record: posted }, held) {
+  const contradicted = contradictedFields(kind.route, held, kind.claimsOf?.(stated, held, subject) ?? stated)
   if (contradicted.length > 0) {
     throw new Refusal(409, 'conflict', `The server already holds this record with another ${contradicted.join(', ')}.`)
   }
@@ -22,18 +26,22 @@ function changeFrom ({ kind, stated, record: posted }, held) {
 /** Takes a post whose id is already stored, and answers with the record as it then stands. */
 export async function storeCopy (db, post, held) {
   const { kind, session } = post
-  await authoriseCopy(post, actsIn(kind.route, post.record), post.record)
+  await authoriseCopy(post, held)
   if (!changeFrom(post, held)) return held
 
   return db.transaction(async (tx) => {
-    const [current] = await readHeld(tx, kind, [held.id], sql`for update`)
+    const current = (await readHeld(tx, kind, [held.id], sql`for update`)).get(held.id)
     const change = changeFrom(post, current)
     if (!change) return current
 
     const { record, acts } = change
-    for (const act of acts) record[act.by] ??= session.account.id
-    const flags = await authoriseActs({ ...post, lookUp: { ...post.lookUp, db: tx } }, acts, record)
-    if (flags.length > 0) record.flags = [...new Set([...record.flags, ...flags])]
+    const inTransaction = { ...post, lookUp: { ...post.lookUp, db: tx } }
+    for (const { by } of acts) {
+      // A visit that is extended again may still name the officer at another gate who extended it last time.
+      const isLeftOver = record[by] === current[by] && !await findActor(inTransaction, record[by])
+      if (!record[by] || isLeftOver) record[by] = session.account.id
+    }
+    record.flags = await authoriseActs(inTransaction, acts, record)
 
     const amended = kind.amend(record, post)
     await tx.row(updateRow(kind.table, kind.storedFields.filter((field) => amended[field] !== current[field]), amended))

@@ -1,10 +1,13 @@
 import { actsIn, isDatedAfterArrival, laterActsOf, toInstant } from '@adit/rules'
 
+// ISO 8601 allows +02 for +02:00, and Date does not.
+const withWholeOffset = (instant) => instant.replace(/[+-]\d\d$/, '$&:00')
+
 // The same value can be spelt several ways. Copies are compared in the spelling that PostgreSQL gives back.
 function respell (value, schema) {
   if (value === undefined || value === null) return null
   if (schema.format === 'uuid') return value.toLowerCase()
-  if (schema.format === 'date-time') return toInstant(value)
+  if (schema.format === 'date-time') return toInstant(withWholeOffset(value))
   return schema.items ? value.map((item) => respell(item, schema.items)) : value
 }
 

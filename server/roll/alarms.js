@@ -2,19 +2,30 @@ import { enteredWhileClosed, insideAtClear, mayClockAt, personIdOf, rollEndTime 
 
 import { insertInto, lock, sql } from '../database/index.js'
 import { Refusal } from '../http/Refusal.js'
-import { instant, uuid } from '../http/schemas.js'
+import { fields, instant, listOf, oneOf, uuid } from '../http/schemas.js'
 import { defineKind } from '../records/defineKind.js'
 import { tunnelLockKey } from './callOuts.js'
 import { readMovements } from './movements.js'
-import { withNames } from './names.js'
+import { namedRow, withNames } from './names.js'
 
 /** Only the server raises an alarm. A handset posts one to acknowledge it. */
 export const alarms = defineKind({
   route: 'alarms',
   table: 'alarms',
+  summary: 'Acknowledges an alarm.',
   required: { acknowledgedAt: instant },
   optional: { acknowledgedBy: uuid },
-  storedFields: ['id', 'callOutId', 'tunnelId', 'kind', 'people', 'raisedAt', 'acknowledgedAt', 'acknowledgedBy'],
+  storedSchema: fields(
+    {
+      id: uuid,
+      callOutId: uuid,
+      tunnelId: uuid,
+      kind: oneOf('contested', 'enteredClosed'),
+      people: listOf(namedRow),
+      raisedAt: instant
+    },
+    { acknowledgedAt: instant, acknowledgedBy: uuid }
+  ),
 
   subjectOf: async ({ id }, lookUp) => ({ tunnel: await lookUp.tunnel((await lookUp.alarm(id)).tunnelId) }),
   mayDo: (account, { tunnel }) => mayClockAt(account, tunnel.siteId),

@@ -3,7 +3,7 @@ import { answersFor, mayClockAt, mergeCallOuts } from '@adit/rules'
 
 import { columns, sql, updateRow } from '../database/index.js'
 import { malformed } from '../http/Refusal.js'
-import { instant, listOf, oneOf, text, uuid } from '../http/schemas.js'
+import { boolean, instant, listOf, oneOf, orNull, text, uuid } from '../http/schemas.js'
 import { defineKind } from '../records/defineKind.js'
 
 const scalar = { ...text(), type: ['string', 'number', 'boolean', 'null'] }
@@ -28,6 +28,7 @@ export const readCallOuts = (db, condition) =>
 export const callOuts = defineKind({
   route: 'call-outs',
   table: 'call_outs',
+  summary: 'Starts, clears or cancels a call-out, or reopens its tunnel.',
   required: { tunnelId: uuid, startedAt: instant, state: oneOf('open', 'cleared', 'cancelled') },
   optional: {
     startedBy: uuid,
@@ -40,9 +41,14 @@ export const callOuts = defineKind({
     reopenedAt: instant,
     reopenedBy: uuid
   },
-  derived: ['mergedInto', 'contested'],
+  derived: { mergedInto: orNull(uuid), endedWith: orNull(uuid), contested: boolean },
 
-  subjectOf: async (callOut, lookUp) => ({ tunnel: await lookUp.tunnel(callOut.tunnelId) }),
+  subjectOf: async ({ tunnelId, startedAt }, lookUp) => ({
+    tunnel: await lookUp.tunnel(tunnelId),
+    ...await lookUp.db.row(sql`
+      select bool_or(own_started_at = ${startedAt}) as is_known_start, max(received_at) + interval '1 ms' as after_all_others
+      from call_outs where tunnel_id = ${tunnelId}`)
+  }),
   mayRead: (account, { tunnel }) => mayClockAt(account, tunnel.siteId),
   mayDo: (account, { tunnel }) => answersFor(account, tunnel),
   rightsNeeded: 'Only the superintendent of this tunnel can start, clear or cancel its call-out, or reopen it.',
@@ -50,12 +56,23 @@ export const callOuts = defineKind({
 
   complete: (callOut) => ({ ...callOut, ownStartedAt: callOut.ownStartedAt ?? callOut.startedAt }),
 
-  // A copy may carry either start: its own, or the earlier one that it took in a merge.
-  claimsOf: (stated, held) => stated.startedAt === held.startedAt ? stated : callOuts.complete(stated),
+  // A copy may carry its own start, or that of a call-out with which it was merged.
+  claimsOf: (stated, held, { isKnownStart }) => isKnownStart ? stated : callOuts.complete(stated),
 
-  admit (callOut) {
+  admit (callOut, { stated, subject: { afterAllOthers } }) {
     if (callOut.reopenedAt && callOut.state !== 'cleared') throw malformed('Only a cleared tunnel can be reopened.')
-    return { ...callOut, mergedInto: null, contested: false }
+
+    // It may have ended hours ago, so it must not end a call-out that has started since.
+    const hasUndatedEnding = callOut.state !== 'open' && !stated.clearedAt && !stated.cancelledAt
+    return {
+      ...callOut,
+      timeInDoubt: callOut.timeInDoubt || hasUndatedEnding,
+      // The first to be stored stays the one that the others merge into, however their requests raced.
+      receivedAt: afterAllOthers > callOut.receivedAt ? afterAllOthers : callOut.receivedAt,
+      mergedInto: null,
+      endedWith: null,
+      contested: false
+    }
   },
 
   lockKeyOf: (callOut) => tunnelLockKey(callOut.tunnelId),

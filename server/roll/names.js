@@ -1,6 +1,12 @@
 import { personIdOf } from '@adit/rules'
 
 import { sql } from '../database/index.js'
+import { fields, instant, text, uuid } from '../http/schemas.js'
+
+export const namedRow = fields(
+  { name: text(), reason: text(), since: instant, recordedBy: uuid, recordId: uuid },
+  { employeeId: uuid, visitId: uuid, number: text(), group: text() }
+)
 
 const byName = new Intl.Collator('en')
 

@@ -2,12 +2,25 @@ import { mayClockAt } from '@adit/rules'
 
 import { sql } from '../database/index.js'
 import { forbidden, Refusal } from '../http/Refusal.js'
-import { fields, uuid } from '../http/schemas.js'
+import { fields, listOf, uuid } from '../http/schemas.js'
+import { callOuts } from './callOuts.js'
+import { namedRow } from './names.js'
 import { readCallOut, readRoll } from './readRoll.js'
+
+const roll = fields({
+  callOut: { ...callOuts.storedSchema, properties: { ...callOuts.storedSchema.properties, ids: listOf(uuid) } },
+  inside: listOf(namedRow),
+  unaccounted: listOf(namedRow),
+  confirmedOut: listOf(namedRow)
+})
 
 export async function rollRoutes (app, { db }) {
   app.get('/call-outs/:id/roll', {
-    schema: { summary: 'A call-out with its lists: inside, unaccounted and confirmedOut.', params: fields({ id: uuid }) }
+    schema: {
+      summary: 'A call-out with its lists: inside, unaccounted and confirmedOut.',
+      params: fields({ id: uuid }),
+      answers: { 200: { description: 'From all that the server now knows.', ...roll } }
+    }
   }, async ({ params, session }) => {
     const callOut = await readCallOut(db, params.id.toLowerCase())
     if (!callOut) throw new Refusal(404, 'notFound', 'The server knows no such call-out.')

@@ -4,12 +4,22 @@
 import { finishedTrips, LONGEST_SHIFT_MS, SERVER_SETTLES_AFTER_MS, toInstant } from '@adit/rules'
 
 import { join, lock, sql } from '../database/index.js'
+import { slicesOf } from '../slicesOf.js'
 import { tunnelLockKey } from './callOuts.js'
 import { MOVEMENT_TABLES, readMovements } from './movements.js'
 
 const PEOPLE_AT_ONCE = 100
 
 const settlingLine = () => Date.now() - SERVER_SETTLES_AFTER_MS
+
+async function fewAtATime (db, tunnelId, people, work) {
+  for (const some of slicesOf(people, PEOPLE_AT_ONCE)) {
+    await db.transaction(async (tx) => {
+      await lock(tx, tunnelLockKey(tunnelId))
+      await work(tx, some)
+    })
+  }
+}
 
 async function settle (tx, tunnelId, personIds) {
   const items = await readMovements(tx, { tunnelId, since: 'infinity', personIds })
@@ -32,32 +42,32 @@ export async function settleOldTrips (db) {
     where tunnel_id = tunnels.id and needed_until = 'infinity' and ${datedAt} < ${toInstant(settlingLine())}`)
   const tunnels = await db.rows(sql`select id, array(${join(unsettled, ' union ')}) as person_ids from tunnels`)
 
-  for (const { id, personIds } of tunnels) {
-    for (let from = 0; from < personIds.length; from += PEOPLE_AT_ONCE) {
-      await db.transaction(async (tx) => {
-        await lock(tx, tunnelLockKey(id))
-        await settle(tx, id, personIds.slice(from, from + PEOPLE_AT_ONCE))
-      })
-    }
+  for (const { id, personIds } of tunnels) await fewAtATime(db, id, personIds, (tx, some) => settle(tx, id, some))
+}
+
+async function unsettle (tx, tunnelId, personIds, sinces) {
+  for (const { table, person } of MOVEMENT_TABLES) {
+    await tx.row(sql`
+      update ${table} set needed_until = 'infinity'
+      from unnest(${personIds}::uuid[], ${sinces}::timestamptz[]) as late (person_id, since)
+      where tunnel_id = ${tunnelId} and needed_until >= ${sinces.toSorted()[0]} and needed_until < 'infinity'
+        and ${person} = person_id and needed_until >= since`)
   }
+  // A visitor's trip may have ended with the sign-out at the gate.
+  await tx.row(sql`update visits set changed_in = default where id = any(${personIds})`)
 }
 
 /**
- * A late record, dated `time`, may change trips that were already settled. They are worked out again, which also sends
- * them down the feed to the handsets that had dropped them.
+ * A late record may change trips that were already settled. For each of `people`, as { personId, time }, the trips since
+ * that time are worked out again, which also sends them down the feed to the handsets that had dropped them.
  */
-export async function resettleFrom (db, tunnelId, personIds, time) {
-  const earliestAffected = time - LONGEST_SHIFT_MS
-  if (earliestAffected > settlingLine()) return
+export async function resettle (db, tunnelId, people) {
+  const affectedSince = ({ time }) => time - LONGEST_SHIFT_MS
+  const late = people.filter((person) => affectedSince(person) <= settlingLine())
 
-  await db.transaction(async (tx) => {
-    await lock(tx, tunnelLockKey(tunnelId))
-    for (const { table, person } of MOVEMENT_TABLES) {
-      await tx.row(sql`
-        update ${table} set needed_until = 'infinity'
-        where tunnel_id = ${tunnelId} and ${person} = any(${personIds})
-          and needed_until >= ${toInstant(earliestAffected)} and needed_until < 'infinity'`)
-    }
+  await fewAtATime(db, tunnelId, late, async (tx, some) => {
+    const personIds = some.map(({ personId }) => personId)
+    await unsettle(tx, tunnelId, personIds, some.map(affectedSince).map(toInstant))
     await settle(tx, tunnelId, personIds)
   })
 }

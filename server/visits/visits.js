@@ -1,7 +1,7 @@
 import { LIMITS, LONGEST_STAY_HOURS, mayKeepGateAt, seesVisits, visitProblems } from '@adit/rules'
 
 import { refuseFirstProblem } from '../http/Refusal.js'
-import { instant, oneOf, text, uuid } from '../http/schemas.js'
+import { instant, oneOf, orNull, text, uuid } from '../http/schemas.js'
 import { closes, defineKind } from '../records/defineKind.js'
 
 const MESSAGES = {
@@ -23,6 +23,7 @@ function checked (visit, { session }) {
 export const visits = defineKind({
   route: 'visits',
   table: 'visits',
+  summary: 'Signs a visitor in or out, or extends the stay.',
   required: {
     siteId: uuid,
     kind: oneOf('external', 'employee'),
@@ -42,7 +43,7 @@ export const visits = defineKind({
     signedOutBy: uuid,
     closes
   },
-  derived: ['outReceivedAt'],
+  derived: { outReceivedAt: orNull(instant) },
   isFact: true,
 
   async subjectOf (visit, lookUp) {

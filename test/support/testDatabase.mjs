@@ -19,12 +19,18 @@ export async function createTestDatabase () {
   const name = `adit_test_${randomBytes(6).toString('hex')}`
   const url = urlOf(name)
   await onCluster(sql`create database ${raw(name)}`)
-  await migrate(url)
 
   const db = openDatabase(url)
   async function drop () {
     await db.close()
     await onCluster(sql`drop database ${raw(name)} with (force)`)
+  }
+
+  try {
+    await migrate(url)
+  } catch (error) {
+    await drop()
+    throw error
   }
   return { name, url, db, drop }
 }
