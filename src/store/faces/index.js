@@ -1,0 +1,3 @@
+export * from './actions/enrolFace'
+export * from './actions/loadGallery'
+export * from './selectors'

@@ -1,0 +1,2 @@
+export * from './actions/nameNewHandset'
+export * from './handsetSlice'

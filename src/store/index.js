@@ -1,0 +1,2 @@
+export * from './openStore'
+export * from './runStore'

@@ -1,0 +1,2 @@
+export * from './actions/watchPosition'
+export * from './locationSlice'

@@ -1,0 +1,2 @@
+export * from './actions/clockPerson'
+export * from './selectors'

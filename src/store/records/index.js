@@ -1,0 +1,3 @@
+export * from './actions/saveRecords'
+export * from './recordsSlice'
+export * from './selectors'

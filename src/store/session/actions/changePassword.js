@@ -1,0 +1,20 @@
+import { Failure } from '../../../tools/Failure'
+import { callAsUser } from '../../sync/actions/callAsUser'
+import { isRefusal, isSuccess } from '../../sync/callServer'
+import { makePasswordCheck } from '../passwordCheck'
+import { selectUser, userRemembered } from '../sessionSlice'
+
+export const changePassword = ({ currentPassword, newPassword }) => async (dispatch, getState, { device, vault }) => {
+  const user = selectUser(getState())
+  const answer = await dispatch(callAsUser('/auth/password', { body: { currentPassword, newPassword } }))
+  const { code, message, credentialVersion } = answer.body ?? {}
+
+  if (code === 'wrongPassword') throw new Failure('wrongPassword')
+  if (isRefusal(answer) && message) throw new Failure('passwordRefused', { message })
+  if (!isSuccess(answer) || !credentialVersion) throw new Failure('passwordNeedsServer')
+
+  const { id } = user.account
+  const passwordCheck = await makePasswordCheck(device.crypto, newPassword)
+  await vault.change(({ users }) => ({ users: { ...users, [id]: { ...users[id], passwordCheck } } }))
+  dispatch(userRemembered({ ...user, credentialVersion, account: { ...user.account, credentialVersion } }))
+}

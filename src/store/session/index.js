@@ -1,0 +1,4 @@
+export * from './actions/changePassword'
+export * from './actions/endSession'
+export * from './actions/signIn'
+export * from './sessionSlice'

@@ -1,0 +1,57 @@
+import {
+  clocksCrews, finishedTrips, HANDED_OVER, HANDSET_KEEPS_MS, HOUR, personIdOf, rollEndTime, timeOfRecord
+} from '@adit/rules'
+
+import { recordsDropped, selectItems, selectQueue, selectRecords } from '../../records'
+import { ROLL_ROUTES } from '../../records/shards'
+import { selectStanding } from '../../roll/standings'
+import { recordsPruned } from '../../runtime'
+import { selectCurrentTime } from '../../time'
+
+const itemsWhere = (state, route, isUnneeded) => selectItems(state, [route]).filter(({ record }) => isUnneeded(record))
+
+const closedHandOvers = (state, before) => itemsWhere(state, HANDED_OVER, (entry) =>
+  timeOfRecord(entry) < before &&
+  !selectStanding(state, entry.tunnelId, personIdOf(entry)).openEntries.some(({ id }) => id === entry.id))
+
+function finishedMovements (state, before) {
+  const movements = selectItems(state, ROLL_ROUTES)
+  const items = [...movements, ...selectItems(state, ['visits'])]
+  const tunnelIds = [...new Set(movements.map(({ record }) => record.tunnelId))]
+  const queuedIds = new Set(selectQueue(state).map(({ record }) => record.id))
+
+  const finishedIds = new Set(tunnelIds
+    .flatMap((tunnelId) => finishedTrips(tunnelId, items, before))
+    .filter((trip) => !trip.ids.some((id) => queuedIds.has(id)))
+    .flatMap((trip) => trip.ids))
+  return movements.filter(({ record }) => finishedIds.has(record.id))
+}
+
+function endedVisits (state, before) {
+  const stillOnARoll = new Set(selectItems(state, ROLL_ROUTES).map(({ record }) => record.visitId))
+  return itemsWhere(state, 'visits', (visit) => Date.parse(visit.outAt) < before && !stillOnARoll.has(visit.id))
+}
+
+const endedCallOuts = (state, before) => itemsWhere(state, 'call-outs', (callOut) => rollEndTime(callOut) < before)
+
+const answeredAlarms = (state, before) => itemsWhere(state, 'alarms', (alarm) => Date.parse(alarm.acknowledgedAt) < before)
+
+function unusedTemplates (state) {
+  const hasUse = Object.values(state.session.users).some((user) => clocksCrews(user.account))
+  return itemsWhere(state, 'face-templates', (template) => !hasUse || template.retiredAt)
+}
+
+// In this order, because each may free what the next one looks at.
+const FINDERS = [closedHandOvers, finishedMovements, endedVisits, endedCallOuts, answeredAlarms, unusedTemplates]
+
+/** Once an hour, drops the uploaded records that no screen and no roll needs. An open entry is never among them. */
+export const pruneRecords = () => (dispatch, getState) => {
+  const now = selectCurrentTime(getState())
+  if (now - getState().runtime.prunedAt < HOUR) return
+
+  const running = selectRecords(getState(), 'call-outs').filter((callOut) => callOut.state === 'open')
+  const before = Math.min(now - HANDSET_KEEPS_MS, ...running.map((callOut) => Date.parse(callOut.startedAt)))
+
+  for (const findUnneeded of FINDERS) dispatch(recordsDropped(findUnneeded(getState(), before)))
+  dispatch(recordsPruned(now))
+}

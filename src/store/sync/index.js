@@ -1,0 +1,6 @@
+export * from './actions/chooseServer'
+export * from './actions/mendQueue'
+export * from './actions/syncOnce'
+export * from './backoff'
+export * from './keepSyncing'
+export * from './syncSlice'
