@@ -13,11 +13,16 @@ function whyLeftOut ({ source, geoStatus, isUndone }, correction) {
   return geoStatus === 'accepted' ? null : geoStatus
 }
 
+/** The flags that an administrator must see. A repeat is not one: the pairing finds those for itself. */
+export function doubtsAbout ({ flags, timeInDoubt }) {
+  const doubts = flags?.filter((flag) => flag !== 'repeat') ?? []
+  return timeInDoubt ? [...doubts, 'timeInDoubt'] : doubts
+}
+
 function clockingOf (record, correction) {
-  const { id, source, direction, time, sequence, tunnelId, flags = [], timeInDoubt } = record
-  const doubts = flags.filter((flag) => flag !== 'repeat')
-  if (timeInDoubt) doubts.push('timeInDoubt')
-  return { id, source, direction, time, sequence, tunnelId, doubts, correction, leftOut: whyLeftOut(record, correction) }
+  const { id, source, direction, time, sequence, tunnelId } = record
+  const leftOut = whyLeftOut(record, correction)
+  return { id, source, direction, time, sequence, tunnelId, correction, leftOut, doubts: doubtsAbout(record) }
 }
 
 /**

@@ -2,24 +2,6 @@ import { LONGEST_SHIFT_MS } from '@adit/rules'
 
 import { insNotLeft } from './pairShifts.js'
 
-/** Each thing that can be wrong with a clocking, in the words of the page and the export. */
-export const PROBLEMS = {
-  noOut: 'No Out',
-  noIn: 'Out with no In',
-  rejected: 'Rejected by the geofence',
-  noFix: 'No fix',
-  sightingOnly: 'Sighting only',
-  moved: 'Changed tunnel with no Out',
-  onLeave: 'Worked during approved leave',
-  mocked: 'Mocked position',
-  timeInDoubt: 'Time in doubt',
-  inactiveEmployee: 'Deactivated employee',
-  rightsLost: 'Maker lost rights',
-  stillIn: 'Still clocked in',
-  undone: 'Mark-out undone',
-  setAside: 'Set aside'
-}
-
 const NOTHING_TO_DECIDE = ['stillIn', 'undone', 'setAside']
 
 function problemsInShift (clocking, shift, isOnLeave) {
@@ -35,7 +17,7 @@ function whyInNoShift (clocking, openIns, now) {
   return openIns.includes(clocking) && now - clocking.time < LONGEST_SHIFT_MS ? 'stillIn' : 'noOut'
 }
 
-/** What is wrong with a clocking, as keys of PROBLEMS. `pairing` comes from pairShifts. */
+/** What is wrong with a clocking, as keys of PROBLEMS in words.js. `pairing` comes from pairShifts. */
 export function problemsOf (clocking, pairing, { now, isOnLeave }) {
   if (NOTHING_TO_DECIDE.includes(clocking.leftOut)) return [clocking.leftOut]
 

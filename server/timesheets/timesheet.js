@@ -46,3 +46,18 @@ export function timesheetOf ({ records, corrections, approvedLeave }, period, no
     toDecide: exceptions.filter(({ problems }) => needsDecision(problems))
   }
 }
+
+function described (shift) {
+  const clockings = [...shift.ins, ...shift.outs]
+  const tunnelIds = [...new Set(clockings.map(({ tunnelId }) => tunnelId))]
+  return { ...shift, tunnelIds, isCorrected: clockings.some(({ correction }) => correction) }
+}
+
+/** A timesheet day by day. Each entry has a `day`, and one of `leaveType`, `shift` and `exception`. */
+export function entriesOf ({ leaveDays, shifts, exceptions }) {
+  return [
+    ...leaveDays.map(({ day, type }) => ({ day, time: 0, leaveType: type })),
+    ...shifts.map((shift) => ({ day: shift.day, time: shift.start.time, shift: described(shift) })),
+    ...exceptions.map((exception) => ({ day: exception.day, time: exception.clocking.time, exception }))
+  ].sort((a, b) => Date.parse(a.day) - Date.parse(b.day) || a.time - b.time)
+}

@@ -1,0 +1,47 @@
+import { groupBy } from '@adit/rules'
+
+import { sql } from '../../database/index.js'
+import { doubtsAbout } from '../../timesheets/clockings.js'
+import { readPunches } from '../../timesheets/readRecords.js'
+import { isClockedAt, peopleInBatches } from '../../timesheets/readTimesheets.js'
+import { wallClock } from '../../timesheets/wallClock.js'
+import { CORRECTIONS, DIRECTIONS, GEO_STATUSES, PROBLEMS, SOURCES } from '../../timesheets/words.js'
+import { personColumns, yesOrNo } from './personColumns.js'
+
+async function * punches (db, scope) {
+  for await (const people of peopleInBatches(db, scope)) {
+    const isWanted = sql`employee_id = any(${people.map(({ id }) => id)}) and ${isClockedAt(scope.site, scope.period)}`
+    const punchesOf = groupBy(await readPunches(db, isWanted), (punch) => punch.employeeId)
+    yield people.flatMap((person) => punchesOf.get(person.id)?.map((punch) => ({ person, punch })) ?? [])
+  }
+}
+
+const flagsOf = (punch) => [...doubtsAbout(punch), ...punch.isUndone ? ['undone'] : []]
+
+/** A row for each punch as it was uploaded, whether or not it counts. */
+export function punchExport (db, scope) {
+  const { site, tunnelName } = scope
+  return {
+    batches: punches(db, scope),
+    columns: {
+      ...personColumns(site),
+      Tunnel: ({ punch }) => tunnelName(punch.tunnelId),
+      Direction: ({ punch }) => DIRECTIONS[punch.direction],
+      Time: ({ punch }) => wallClock(punch.at, site.timeZone),
+      'Time (UTC)': ({ punch }) => punch.at,
+      Kind: ({ punch }) => SOURCES[punch.source],
+      Geofence: ({ punch }) => GEO_STATUSES[punch.geoStatus],
+      Latitude: ({ punch }) => punch.lat,
+      Longitude: ({ punch }) => punch.lng,
+      'Accuracy (m)': ({ punch }) => punch.accuracyM,
+      'Tunnel-mouth fix': ({ punch }) => yesOrNo(punch.usedMouthFix),
+      'Match score': ({ punch }) => punch.matchScore,
+      Flags: ({ punch }) => flagsOf(punch).map((flag) => PROBLEMS[flag]).join(', '),
+      Correction: ({ punch }) => CORRECTIONS[punch.correction],
+      'Recorded by': ({ punch }) => punch.capturedByName,
+      Handset: ({ punch }) => punch.handsetName,
+      Received: ({ punch }) => wallClock(punch.receivedAt, site.timeZone),
+      'Punch id': ({ punch }) => punch.id
+    }
+  }
+}

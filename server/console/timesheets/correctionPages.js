@@ -1,0 +1,103 @@
+import { toInstant } from '@adit/rules'
+
+import { sql } from '../../database/index.js'
+import { malformed } from '../../http/Refusal.js'
+import { doubtsAbout } from '../../timesheets/clockings.js'
+import { addClocking, ruleOn, takeBack } from '../../timesheets/corrections.js'
+import { readRecord } from '../../timesheets/readRecords.js'
+import { readPeople } from '../../timesheets/readTimesheets.js'
+import { timesShowing } from '../../timesheets/wallClock.js'
+import { CORRECTIONS, DIRECTIONS } from '../../timesheets/words.js'
+import { nameOf } from '../employees/employees.js'
+import { found } from '../errors.js'
+import { dateTime } from '../format.js'
+import { field, FieldRefusal, formPage } from '../forms/index.js'
+import { readScope } from './scope.js'
+
+export const readPerson = async (db, { params }) => found((await readPeople(db, sql`id = ${params.employeeId}`))[0])
+
+function timeOfDay (sent) {
+  if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(sent)) throw malformed('Give a time such as 06:00.')
+  return sent
+}
+
+function timeMeant ({ day, time, pass }, site) {
+  const times = timesShowing(day, time, site.timeZone)
+  if (times.length === 0) throw new FieldRefusal('time', 'The clocks went forward that night and skipped this time.')
+  if (times.length > 1 && !pass) {
+    throw new FieldRefusal('pass', 'The clocks went back that night, so this time came twice. Choose which.')
+  }
+
+  const meant = pass === 'second' ? times.at(-1) : times[0]
+  if (meant > Date.now()) throw new FieldRefusal('time', 'This time has not come yet.')
+  return meant
+}
+
+export async function correctionPages (app, { db }) {
+  /** `correct` stores the correction, and answers with the `clocking` that it is about and a `verb` for the log. */
+  const correctionPage = (path, { view, fields, load, correct }) => formPage(app, db, `/timesheets/:employeeId${path}`, {
+    view,
+    fields: { ...fields, reason: field.lines() },
+
+    async load (db, request) {
+      const person = await readPerson(db, request)
+      const scope = await readScope(db, request, person.homeSiteId)
+      const back = { href: `/console/timesheets/${person.id}?${scope.query}`, label: person.fullName }
+      return { person, scope, back, authorId: request.administrator.id, ...await load(db, request) }
+    },
+
+    async save (tx, values, data) {
+      const { person, scope, back, authorId } = data
+      const { verb, clocking } = await correct(tx, values, data, { authorId, reason: values.reason })
+      const when = dateTime(clocking.at, scope.site.timeZone)
+      return {
+        summary: `${verb} the ${DIRECTIONS[clocking.direction]} of ${nameOf(person)} on ${when}`,
+        details: [`Reason: ${values.reason}`],
+        next: back.href
+      }
+    }
+  })
+
+  correctionPage('/add', {
+    view: 'timesheets/add',
+    fields: {
+      direction: field.oneOf(Object.keys(DIRECTIONS)),
+      tunnelId: field.id,
+      day: field.day,
+      time: timeOfDay,
+      pass: field.optional(field.oneOf(['first', 'second']))
+    },
+    load: (db, request) => ({ typed: request.query }),
+    async correct (tx, { direction, tunnelId, ...when }, { person, scope }, why) {
+      if (!scope.tunnelName(tunnelId)) throw new FieldRefusal('tunnelId', `Choose a tunnel of ${scope.site.name}.`)
+      const clocking = { employeeId: person.id, tunnelId, direction, at: toInstant(timeMeant(when, scope.site)) }
+      await addClocking(tx, clocking, why)
+      return { verb: CORRECTIONS.add, clocking }
+    }
+  })
+
+  correctionPage('/records/:id', {
+    view: 'timesheets/record',
+    fields: { kind: field.oneOf(['count', 'setAside']) },
+    async load (db, { params }) {
+      const record = found(await readRecord(db, params))
+      return { record, doubts: doubtsAbout(record) }
+    },
+    async correct (tx, { kind }, { record }, why) {
+      await ruleOn(tx, record, kind, why)
+      return { verb: CORRECTIONS[kind], clocking: record }
+    }
+  })
+
+  correctionPage('/corrections/:id/take-back', {
+    view: 'timesheets/takeBack',
+    load: async (db, { params: { id, employeeId } }) => ({
+      correction: found(await db.row(sql`
+        select * from corrections where id = ${id} and employee_id = ${employeeId} and kind <> 'takeBack'`))
+    }),
+    async correct (tx, values, { correction }, why) {
+      await takeBack(tx, correction, why)
+      return { verb: 'Took back the correction to', clocking: correction }
+    }
+  })
+}

@@ -1,0 +1,46 @@
+import { sql } from '../../database/index.js'
+import { needsDecision } from '../../timesheets/exceptions.js'
+import { bearsOn, readTimesheets } from '../../timesheets/readTimesheets.js'
+import { readExceptions, readSummary } from '../../timesheets/summary.js'
+import { entriesOf } from '../../timesheets/timesheet.js'
+import * as words from '../../timesheets/words.js'
+import { pageAt } from '../paging.js'
+import { correctionPages, readPerson } from './correctionPages.js'
+import { readFilter, readScope } from './scope.js'
+
+const readCorrections = (db, scope, person) => db.rows(sql`
+  select *, (select name from administrators where id = author_id) as author_name,
+    exists (select from standing_corrections where id = corrections.id) as is_standing
+  from corrections where ${bearsOn(scope, [person.id])} order by made_at`)
+
+export async function timesheetRoutes (app, { db }) {
+  app.addHook('onRequest', async (request, reply) => { Object.assign(reply.locals, { words, needsDecision }) })
+
+  const sitePage = (view, readList) => async (request, reply) => {
+    const { status, ...filter } = await readFilter(db, request)
+    if (!filter.scope) return reply.code(status).viewAsync('timesheets/site', filter)
+
+    const summary = await readSummary(db, filter.scope)
+    return reply.viewAsync(view, { ...filter, totals: summary.totals, list: await readList(request, summary, filter.scope) })
+  }
+
+  app.get('/timesheets', sitePage('timesheets/hours', (request, { rows }) => {
+    const page = pageAt(request, rows.length)
+    return { ...page, rows: rows.slice(page.skipped, page.skipped + page.size) }
+  }))
+
+  app.get('/timesheets/exceptions', sitePage('timesheets/exceptions', async (request, { rows, totals }, scope) => {
+    const page = pageAt(request, totals.toDecide)
+    return { ...page, rows: await readExceptions(db, scope, rows, page) }
+  }))
+
+  app.get('/timesheets/:employeeId', async (request, reply) => {
+    const person = await readPerson(db, request)
+    const scope = await readScope(db, request, person.homeSiteId)
+    const [sheet] = await readTimesheets(db, scope, [person])
+    const corrections = await readCorrections(db, scope, person)
+    return reply.viewAsync('timesheets/person', { scope, ...sheet, entries: entriesOf(sheet), corrections })
+  })
+
+  app.register(correctionPages, { db })
+}

@@ -1,0 +1,6 @@
+.tabs { display: flex; border-bottom: 1px solid var(--line) }
+.tabs a { display: flex; align-items: center; gap: 8px; min-height: 56px; padding: 0 var(--inset); color: var(--quiet); font: 700 1.25rem var(--condensed); text-decoration: none }
+.tabs a[aria-current] { box-shadow: inset 0 -4px var(--amber); color: var(--text) }
+.figures .hours { grid-column: span 2 }
+.figures .waiting { color: var(--amber) }
+.tag.problem { display: flex }
