@@ -1,0 +1,6 @@
+export * from './CameraFailure'
+export * from './FaceViewfinder'
+export * from './PermissionGate'
+export * from './useGallery'
+export * from './useRecognition'
+export * from './useWarmGps'
