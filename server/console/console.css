@@ -11,6 +11,7 @@
   --edge: #7C848C;
   --text: #F5F3EE;
   --quiet: #BFC4C9;
+  --faint: #9BA3AB;
   --amber: #FFB81C;
   --on-amber: #0B0C0D;
   --red: #FF8577;
@@ -39,7 +40,8 @@ a:hover, .link:hover { color: var(--amber); text-decoration-color: currentColor 
 .link { padding: 0; border: 0; background: none; font: inherit; cursor: pointer }
 summary { cursor: pointer }
 :focus-visible { outline: 2px solid var(--amber); outline-offset: 2px }
-.quiet, .lead, .hint { color: var(--quiet) }
+.quiet, .lead, .hint { color: var(--quiet); text-wrap-style: pretty }
+.aside { margin-left: 6px; color: var(--quiet); font-size: .875rem; font-weight: 400; white-space: nowrap }
 .danger-text { color: var(--red) }
 .nowrap { white-space: nowrap }
 .eyebrow, thead th, dt { color: var(--quiet); font: 700 .8125rem/1.3 var(--condensed); letter-spacing: .07em; text-transform: uppercase }
@@ -52,7 +54,7 @@ summary { cursor: pointer }
 .brand { display: flex; align-items: center; gap: 6px; font: 700 1.625rem/1 var(--condensed); letter-spacing: .08em; text-decoration: none; text-transform: uppercase }
 .brand img { width: 1.6em; height: 1.6em }
 .menu { padding: 0; border: 0; background: var(--ground); color: inherit }
-.menu .eyebrow { padding: 16px 24px 4px; color: var(--edge) }
+.menu .eyebrow { padding: 16px 24px 4px; color: var(--faint) }
 .menu ul { padding: 0; list-style: none }
 .menu li a { display: flex; align-items: center; justify-content: space-between; min-height: var(--control); padding: 0 20px 0 24px; color: var(--quiet); text-decoration: none }
 .menu li a:hover { background: var(--panel); color: var(--text) }
@@ -73,6 +75,7 @@ main { max-width: 1280px; padding: 32px var(--gutter) 64px }
 .back::before { content: "‹ " / "" }
 .signed-out { max-width: 440px; min-height: 90dvh; margin: auto; padding: 32px 24px; align-content: center }
 .signed-out .brand { margin-bottom: 4px; padding-bottom: 20px; border-bottom: 4px solid var(--amber); font-size: 2.75rem }
+.signed-out .brand img { margin-left: -.3em }
 .signed-out h1 { font-size: 1.75rem }
 
 /* Panels and figures */
@@ -86,9 +89,14 @@ main { max-width: 1280px; padding: 32px var(--gutter) 64px }
 .figures, .facts { display: grid; grid-template-columns: repeat(auto-fit, minmax(130px, 1fr)); gap: 16px 24px; padding: var(--inset) }
 .figures dd { font: 700 2.5rem/1.15 var(--condensed) }
 .facts dd { margin-top: 2px }
+.deeds { padding: 0; list-style: none }
+.deeds li { display: flex; flex-wrap: wrap; align-items: center; gap: 10px 24px; padding: 14px var(--inset) }
+.deeds li + li { border-top: 1px solid var(--raised) }
+.deeds p { flex: 1 1 260px; min-width: 0 }
+.deeds .button { min-width: 140px }
 .empty { display: grid; justify-items: center; gap: 8px; padding: 40px var(--inset); text-align: center }
 .empty strong { font: 700 1.25rem var(--condensed) }
-.empty p { max-width: 52ch; color: var(--quiet) }
+.empty p { max-width: 52ch; color: var(--quiet); text-wrap: balance }
 .empty .button { margin-top: 8px }
 
 /* State is a word and a shape as well as a colour. */
@@ -139,13 +147,19 @@ tfoot { border-top: 1px solid var(--line); font-weight: 500 }
 .button:is(.primary, .danger):hover { filter: brightness(1.12) }
 .button.small { min-height: 36px; padding-inline: 12px; font-size: .9375rem }
 .form { display: grid; grid-template-columns: minmax(0, 1fr); gap: 20px; max-width: 680px }
+main:has(> .form) > .notice { max-width: 680px }
 .field { min-width: 0; margin: 0; padding: 0; border: 0 }
 .field > label, legend { display: block; margin-bottom: 6px; padding: 0; font-weight: 500 }
 .hint { margin: -4px 0 8px; font-size: .875rem }
 .error { margin-top: 6px; color: var(--red); font-weight: 500 }
 input, select, textarea { width: 100%; min-height: var(--control); padding: 8px 12px; border: 1px solid var(--edge); border-radius: var(--corner); background: var(--ground); color: inherit; font: inherit }
 :is(input, select, textarea):focus-visible { outline-offset: -1px }
-::placeholder { color: var(--edge) }
+::placeholder { color: var(--faint) }
+select {
+  padding-right: 36px; appearance: none; text-overflow: ellipsis;
+  background: var(--ground) no-repeat right 14px center / 12px
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 8'%3E%3Cpath d='m1 1 5 5 5-5' fill='none' stroke='%23BFC4C9' stroke-width='2'/%3E%3C/svg%3E")
+}
 textarea { display: block; min-height: 96px; resize: vertical }
 [aria-invalid] { border-color: var(--red); box-shadow: inset 4px 0 var(--red) }
 [type=file] { padding: 6px }
@@ -160,6 +174,29 @@ textarea { display: block; min-height: 96px; resize: vertical }
 .filters .field { flex: 1 1 140px }
 .filters .field:has([type=search]) { flex: 2 1 260px }
 .filters .field > label { margin-bottom: 4px; color: var(--quiet); font-size: .875rem; font-weight: 400 }
+
+/* An account's rights: a site's tunnels and crews show when they apply, and whenever one of them is ticked. */
+
+.site-rights { margin-top: 8px }
+.site-rights fieldset { margin: 12px 0 16px 20px; padding-left: 16px; border-left: 1px solid var(--line) }
+.site-rights legend { float: left; width: 100% }
+.site-rights .choices { clear: left; max-height: 290px; overflow-y: auto }
+.site-rights:not(:has(> .choice :checked)) fieldset:not(:has(:checked)),
+form:has([value=gate]:checked, [value=employee]:checked) .site-rights fieldset:not(:has(:checked)),
+form:has([value=supervisor]:checked) .site-rights fieldset:has([name=tunnelIds]):not(:has(:checked)) { display: none }
+.secret { font-family: ui-monospace, Menlo, Consolas, monospace }
+
+/* Getting started */
+
+.steps { max-width: 860px; padding: 0; list-style: none }
+.steps li { display: grid; grid-template-columns: 36px minmax(0, 1fr) auto; gap: 0 16px; align-items: center; padding: 14px var(--inset) }
+.steps li + li { border-top: 1px solid var(--raised) }
+.steps .plate { border: 1px solid var(--edge); border-radius: var(--corner); font: 700 1.25rem/34px var(--condensed); text-align: center }
+.steps h2 { font-size: 1.25rem }
+.steps .stack { grid-column: 2 / -1; gap: 12px; justify-items: start; color: var(--quiet) }
+.steps strong { color: var(--text) }
+.steps [aria-current] { padding-block: 20px; background: var(--raised) }
+.steps [aria-current] .plate { border-color: var(--amber); background: var(--amber); color: var(--on-amber) }
 
 /* A desk: the menu is a rail that is always open. */
 

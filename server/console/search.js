@@ -11,3 +11,6 @@ export function hasWords (text, search) {
 
 /** SQL: `column` equals `value`. True when no value was chosen. */
 export const isChosen = (column, value) => value === null ? sql`true` : sql`${column} = ${value}`
+
+/** Of the choices under "Show", each { id, name, condition }, the one that the query asks for, or else the first. */
+export const chosenGroup = (request, groups) => groups.find(({ id }) => id === request.query.show) ?? groups[0]

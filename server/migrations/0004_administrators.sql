@@ -46,3 +46,13 @@ end $$;
 
 create trigger disable_account after update of active on employees
   for each row when (old.active and not new.active) execute function disable_account_of_leaver();
+
+-- An account's record lists its tunnels, so handsets must be sent both accounts again when a tunnel changes hands.
+create function stamp_superintendents() returns trigger language plpgsql as $$
+begin
+  update accounts set changed_in = default where id in (old.superintendent_id, new.superintendent_id);
+  return null;
+end $$;
+
+create trigger stamp_superintendents after insert or update of superintendent_id on tunnels
+  for each row execute function stamp_superintendents();

@@ -19,6 +19,7 @@ function pageOf (answer, path) {
     path,
     html,
     text: wordsIn(/<main.*<\/main>/s.exec(html)?.[0] ?? html),
+    rowHeadings: [...html.matchAll(/<th scope="row">(.*?)<\/th>/gs)].map(([, heading]) => wordsIn(heading)),
     errors: Object.fromEntries(errors.map(([, field, message]) => [field, wordsIn(message)]))
   }
 }
@@ -33,7 +34,7 @@ async function encode (fields, form) {
 
 /**
  * A browser with no socket: it keeps cookies, follows redirects and sends the last CSRF token that it was shown.
- * Each call answers { status, headers, path, html, text, errors }. `request` is added to each, such as its `headers`.
+ * `request` is added to each request that it makes, such as `headers` or a `remoteAddress`.
  */
 export function consoleClient (app, request = {}) {
   const cookies = new Map()
@@ -66,7 +67,9 @@ export function consoleClient (app, request = {}) {
     return post('/console/sign-in', { number, password })
   }
 
-  return { send, get, post, upload: submitAs(FormData), signIn, cookies, csrfToken: () => csrfToken }
+  const isSignedIn = async () => (await get('/console/sites')).path === '/console/sites'
+
+  return { send, get, post, upload: submitAs(FormData), signIn, isSignedIn, cookies, csrfToken: () => csrfToken }
 }
 
 /** A new administrator, with their `password`. */
@@ -76,14 +79,29 @@ export async function addAdministrator (db, name = 'Ada Marsh') {
 }
 
 async function withAdministrator (server) {
-  const administrator = await addAdministrator(server.db)
-  const browser = consoleClient(server.app)
-  await browser.signIn(administrator)
-  await browser.get('/console/password')
+  async function signInAnother () {
+    const administrator = await addAdministrator(server.db)
+    const browser = consoleClient(server.app)
+    await browser.signIn(administrator)
+    return { administrator, browser }
+  }
+
+  /** A handset that is up to date now. Its `news(route)` is the records that the feed has for it since. */
+  async function followFeed (account) {
+    const handset = await server.signIn(account)
+    const { cursor } = (await handset.get('/changes')).body
+
+    async function news (route) {
+      const { changes } = (await handset.get(`/changes?cursor=${cursor}`)).body
+      return changes.filter((change) => change.route === route).map(({ record }) => record)
+    }
+    return { news }
+  }
 
   const lastLogged = () => server.db.row(sql`
     select administrator_id, summary, details from administrator_log order by number desc limit 1`)
-  return { ...server, administrator, browser, lastLogged }
+
+  return { ...server, ...await signInAnother(), signInAnother, followFeed, lastLogged }
 }
 
 /** The test server with its small mine, and a `browser` in which an `administrator` is signed in. */

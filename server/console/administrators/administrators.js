@@ -33,20 +33,32 @@ export function createAdministrator (db, { number, name, password }) {
   })
 }
 
-/** Ends every session of theirs. */
-export const setPassword = async (tx, number, password) => tx.row(sql`
-  update administrators set password_hash = ${await hashNewPassword(password)}, credential_version = credential_version + 1
-  where lower(number) = lower(${number})
-  returning id, number, name, credential_version`)
+/** Any change to how an administrator gets in ends every session of theirs. */
+async function changeAccess (tx, number, assignments) {
+  const administrator = await tx.row(sql`
+    update administrators set ${assignments}, credential_version = credential_version + 1
+    where lower(number) = lower(${number.trim()})
+    returning id, number, name, credential_version`)
+  if (!administrator) throw new FieldRefusal('number', `There is no administrator with the number ${number}.`)
+  return administrator
+}
+
+export const changeOwnPassword = (db, { number }, password) => db.transaction(async (tx) => {
+  const administrator = await changeAccess(tx, number, sql`password_hash = ${await hashNewPassword(password)}`)
+  await logChange(tx, administrator, 'Changed their own password')
+  return administrator
+})
 
 /** The way back in, by a command on the server: sets a new password and enables the administrator. */
-export function resetAdministrator (db, { number, password }) {
-  return db.transaction(async (tx) => {
-    const administrator = await setPassword(tx, number.trim(), password)
-    if (!administrator) throw new FieldRefusal('number', `There is no administrator with the number ${number}.`)
+export const resetAdministrator = (db, { number, password }) => db.transaction(async (tx) => {
+  const assignments = sql`password_hash = ${await hashNewPassword(password)}, disabled = false`
+  const administrator = await changeAccess(tx, number, assignments)
+  await logChange(tx, null, `Reset the password of the administrator ${titleOf(administrator)}`)
+  return administrator
+})
 
-    await tx.row(sql`update administrators set disabled = false where id = ${administrator.id}`)
-    await logChange(tx, null, `Reset the password of the administrator ${titleOf(administrator)}`)
-    return administrator
-  })
+/** Answers with the summary for the log. */
+export async function setDisabled (tx, number, disabled) {
+  const administrator = await changeAccess(tx, number, sql`disabled = ${disabled}`)
+  return `${disabled ? 'Disabled' : 'Enabled'} the administrator ${titleOf(administrator)}`
 }

@@ -3,23 +3,17 @@ import { sql } from '../../database/index.js'
 import { redirectWith } from '../flash.js'
 import { field, FieldRefusal, newForm, submitForm } from '../forms/index.js'
 import { logChange } from '../log/logChange.js'
-import { setPassword } from './administrators.js'
+import { changeOwnPassword } from './administrators.js'
 import { endSession, startSession } from './sessions.js'
 
 const FIELDS = { currentPassword: field.password, newPassword: field.newPassword, repeatedPassword: field.password }
 
-async function changeOwnPassword (db, administrator, { currentPassword, newPassword, repeatedPassword }) {
+async function checkPasswords (db, { id }, { currentPassword, newPassword, repeatedPassword }) {
   if (newPassword !== repeatedPassword) throw new FieldRefusal('repeatedPassword', 'This differs from the new password.')
 
-  const { id, number } = administrator
   const { passwordHash } = await db.row(sql`select password_hash from administrators where id = ${id}`)
   const isRight = await tryPassword(db, { login: id, source: id, password: currentPassword, passwordHash })
   if (!isRight) throw new FieldRefusal('currentPassword', 'That is not your current password.')
-
-  return db.transaction(async (tx) => {
-    await logChange(tx, administrator, 'Changed their own password')
-    return setPassword(tx, number, newPassword)
-  })
 }
 
 export async function ownAccountRoutes (app, { db }) {
@@ -31,7 +25,8 @@ export async function ownAccountRoutes (app, { db }) {
     fields: FIELDS,
     show: (form) => show(reply, form),
     async save (passwords) {
-      await startSession(db, reply, await changeOwnPassword(db, request.administrator, passwords))
+      await checkPasswords(db, request.administrator, passwords)
+      await startSession(db, reply, await changeOwnPassword(db, request.administrator, passwords.newPassword))
       return redirectWith(reply, '/console/administrators', 'Changed your password, and signed you out everywhere else.')
     }
   }))

@@ -1,3 +1,4 @@
+import { lock } from '../../database/index.js'
 import { redirectWith } from '../flash.js'
 import { logChange } from '../log/logChange.js'
 import { newForm } from './readForm.js'
@@ -17,6 +18,8 @@ export function formPage (app, db, path, { view, load = () => ({}), fields, cons
   }
 
   const change = (request, values) => db.transaction(async (tx) => {
+    // Administrators take turns, so that what `load` read still holds when `save` writes.
+    await lock(tx, 'console')
     const { summary, details, next } = await save(tx, values, await load(tx, request))
     if (details?.length === 0) return { next, message: 'Nothing was changed.' }
 

@@ -1,0 +1,92 @@
+import { after, before, describe, it } from 'node:test'
+import { expect } from 'expect'
+
+import { consoleClient, startConsole } from '../../test/support/consoleClient.mjs'
+import { sql } from '../database/index.js'
+
+describe('the console\'s protection', () => {
+  let server
+  before(async () => { server = await startConsole({ trustProxy: '127.0.0.1' }) })
+  after(() => server.stop())
+
+  const hasLeaveType = async (name) => Boolean(await server.db.row(sql`select from leave_types where name = ${name}`))
+
+  it('keeps the session cookie from scripts and from other sites\' forms', () => {
+    expect(server.browser.cookies.get('adit_session')).toMatchObject({ httpOnly: true, sameSite: 'Lax', path: '/console' })
+  })
+
+  it('leaves the cookie usable over plain HTTP', () => {
+    expect(server.browser.cookies.get('adit_session').secure).toBeUndefined()
+  })
+
+  it('makes every cookie Secure behind a TLS proxy', async () => {
+    const browser = consoleClient(server.app, { headers: { 'x-forwarded-proto': 'https' } })
+    await browser.signIn(server.administrator)
+
+    expect([...browser.cookies.values()].map(({ secure }) => secure)).toEqual([true, true])
+  })
+
+  for (const send of ['post', 'upload']) {
+    it(`takes a ${send} that has its token`, async () => {
+      await server.browser[send]('/console/leave-types', { name: send })
+
+      expect(await hasLeaveType(send)).toBe(true)
+    })
+
+    it(`refuses a ${send} that has no token`, async () => {
+      const page = await server.browser[send]('/console/leave-types', { name: 'Forged', _csrf: null })
+
+      expect([page.status, await hasLeaveType('Forged')]).toEqual([403, false])
+    })
+  }
+
+  it('refuses the token of another session', async () => {
+    const { browser } = await server.signInAnother()
+
+    expect((await server.browser.post('/console/leave-types', { name: 'Forged', _csrf: browser.csrfToken() })).status).toBe(403)
+  })
+
+  it('refuses a sign-in that has no token', async () => {
+    const { number, password } = server.administrator
+
+    expect((await consoleClient(server.app).post('/console/sign-in', { number, password })).status).toBe(403)
+  })
+
+  it('allows no inline or outside script, and no framing', async () => {
+    const policy = (await server.browser.get('/console/sites')).headers['content-security-policy'].split(';')
+
+    expect(policy).toEqual(expect.arrayContaining(["default-src 'none'", "script-src 'self'", "frame-ancestors 'none'"]))
+  })
+
+  it('serves the stylesheet and its fonts', async () => {
+    for (const file of ['console.css', 'fonts/Roboto-Regular.ttf']) {
+      expect((await server.browser.get(`/console/assets/${file}`)).status).toBe(200)
+    }
+  })
+
+  it('does not serve the code and views that lie beside the stylesheet', async () => {
+    for (const file of ['index.js', 'layout.eta', 'models/face128.tflite', 'sites/']) {
+      expect((await server.browser.get(`/console/assets/${file}`)).status).toBe(404)
+    }
+  })
+
+  it('names the limit when a file is too large', async () => {
+    const page = await server.browser.upload('/console/leave-types', { file: new File([Buffer.alloc(512 * 1024 + 1)], 'big.csv') })
+
+    expect([page.status, page.text]).toEqual([413, expect.stringContaining('limit of 512 KB')])
+  })
+
+  it('says so when an upload was cut short', async () => {
+    const page = await server.browser.send('POST', '/console/leave-types', {
+      headers: { 'content-type': 'multipart/form-data; boundary=edge' },
+      body: '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\nhalf a fi'
+    })
+
+    expect([page.status, page.text]).toEqual([400, expect.stringContaining('could not be read')])
+  })
+
+  it('answers an unknown address with a page', async () => {
+    expect(await server.browser.get('/console/nowhere'))
+      .toMatchObject({ status: 404, headers: { 'content-type': 'text/html; charset=utf-8' } })
+  })
+})
