@@ -1,0 +1,11 @@
+import { count } from '../../console/format.js'
+import { IMPORT_LIMITS } from '../limits.js'
+import { tooLarge } from '../wording.js'
+
+export const tooManyRows = () =>
+  tooLarge(`The file has more than the limit of ${count(IMPORT_LIMITS.rows)} rows. Split it, and import each part.`)
+
+export const tooManyColumns = (rowNumber) =>
+  tooLarge(`Row ${rowNumber} has more than the limit of ${IMPORT_LIMITS.columns} columns. Delete those that are not needed.`)
+
+export const nestedTooDeep = () => tooLarge(`The file is nested deeper than the limit of ${IMPORT_LIMITS.nesting} levels.`)

@@ -1,0 +1,7 @@
+export { AXES } from './fence/chooseAxes.js'
+export * from './fence/importFence.js'
+export * from './fence/measure.js'
+export * from './fence/Question.js'
+export * from './limits.js'
+export * from './roster/describePlan.js'
+export * from './roster/importRoster.js'
