@@ -180,7 +180,7 @@ textarea { display: block; min-height: 96px; resize: vertical }
 .site-rights { margin-top: 8px }
 .site-rights fieldset { margin: 12px 0 16px 20px; padding-left: 16px; border-left: 1px solid var(--line) }
 .site-rights legend { float: left; width: 100% }
-.site-rights .choices { clear: left; max-height: 290px; overflow-y: auto }
+.site-rights .choices { clear: left }
 .site-rights:not(:has(> .choice :checked)) fieldset:not(:has(:checked)),
 form:has([value=gate]:checked, [value=employee]:checked) .site-rights fieldset:not(:has(:checked)),
 form:has([value=supervisor]:checked) .site-rights fieldset:has([name=tunnelIds]):not(:has(:checked)) { display: none }
@@ -229,7 +229,7 @@ form:has([value=supervisor]:checked) .site-rights fieldset:has([name=tunnelIds])
   .stacked tr { padding: 12px var(--inset) }
   .stacked tr > :is(th, td) { padding: 1px 0; text-align: left; white-space: normal }
   .stacked tbody th { font-size: 1.0625rem }
-  .stacked :is(th, .row-actions) > a { display: inline-block; margin-block: -10px; padding-block: 11px }
+  .stacked :is(th, .row-actions) > a:not(.button), .strip a { display: inline-block; margin-block: -10px; padding-block: 11px }
   .stacked tr > [data-label] { position: relative; min-height: 1.45em; padding-left: 8em }
   .stacked [data-label]::before { content: attr(data-label); position: absolute; left: 0; color: var(--quiet) }
   .stacked tr > .row-actions:has(*) { padding-top: 10px }

@@ -10,9 +10,9 @@ const IS_IN_USE = sql`active and ${IS_ENROLLED}`
 const IS_LEFT_BEHIND = sql`not active and enrolled_at is not null`
 
 const GROUPS = [
-  { id: 'missing', name: 'Not enrolled', condition: IS_MISSING },
-  { id: 'enrolled', name: 'Enrolled', condition: IS_IN_USE },
-  { id: 'inactive', name: 'Inactive, still stored', condition: IS_LEFT_BEHIND }
+  { id: 'missing', name: 'Not enrolled', condition: IS_MISSING, whenEmpty: 'Nobody is waiting to be enrolled' },
+  { id: 'enrolled', name: 'Enrolled', condition: IS_IN_USE, whenEmpty: 'Nobody is enrolled yet' },
+  { id: 'inactive', name: 'Enrolled leavers', condition: IS_LEFT_BEHIND, whenEmpty: 'No inactive employee has a template' }
 ]
 
 export async function faceRoutes (app, { db }) {
