@@ -1,14 +1,26 @@
+import { clocksCrews, keepsGate } from '@adit/rules'
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useSelector } from 'react-redux'
 
 import { AccountScreen } from './screens/AccountScreen'
+import { AddToRollScreen } from './screens/AddToRollScreen'
+import { CallOutListScreen } from './screens/CallOutListScreen'
+import { CallOutRollScreen } from './screens/CallOutRollScreen'
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen'
+import { ClockScreen } from './screens/ClockScreen'
 import { CrashGuard } from './screens/components/CrashGuard'
+import { EnrolmentScreen } from './screens/EnrolmentScreen'
+import { FaceMarkOutScreen } from './screens/FaceMarkOutScreen'
+import { HandOverScreen } from './screens/HandOverScreen'
 import { HomeScreen } from './screens/HomeScreen'
+import { LeaveScreen } from './screens/LeaveScreen'
 import { ServerSetupScreen } from './screens/ServerSetupScreen'
 import { SignInScreen } from './screens/SignInScreen'
 import { SyncQueueScreen } from './screens/SyncQueueScreen'
+import { UndergroundScreen } from './screens/UndergroundScreen'
+import { VisitorListScreen } from './screens/VisitorListScreen'
+import { VisitorSignInScreen } from './screens/VisitorSignInScreen'
 import { selectAccount } from './store/session'
 import { selectServerUrl } from './store/sync'
 import { stackTheme } from './styles'
@@ -37,9 +49,28 @@ export function ScreenStack () {
         {account && (
           <>
             <Screen name='Home' component={HomeScreen} />
+            <Screen name='Leave' component={LeaveScreen} />
             <Screen name='SyncQueue' component={SyncQueueScreen} />
             <Screen name='Account' component={AccountScreen} />
             <Screen name='ChangePassword' component={ChangePasswordScreen} />
+          </>
+        )}
+        {account && clocksCrews(account) && (
+          <>
+            <Screen name='Clock' component={ClockScreen} />
+            <Screen name='Enrolment' component={EnrolmentScreen} />
+            <Screen name='CallOutList' component={CallOutListScreen} />
+            <Screen name='CallOutRoll' component={CallOutRollScreen} />
+            <Screen name='FaceMarkOut' component={FaceMarkOutScreen} />
+            <Screen name='AddToRoll' component={AddToRollScreen} />
+            <Screen name='Underground' component={UndergroundScreen} />
+            <Screen name='HandOver' component={HandOverScreen} />
+          </>
+        )}
+        {account && keepsGate(account) && (
+          <>
+            <Screen name='VisitorList' component={VisitorListScreen} />
+            <Screen name='VisitorSignIn' component={VisitorSignInScreen} />
           </>
         )}
       </Navigator>

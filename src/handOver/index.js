@@ -1,0 +1,3 @@
+export { readCode } from './code'
+export * from './scanning'
+export * from './showing'

@@ -1,0 +1,32 @@
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { acknowledgeAlarms, selectRingingAlarms } from '../../store/roll'
+import { AlarmSheet } from './components/AlarmSheet'
+
+export function AlarmOverlay () {
+  const dispatch = useDispatch()
+  const ringing = useSelector(selectRingingAlarms)
+
+  // An alarm that was answered here stays quiet here, even if the answer cannot be saved or the server refuses it.
+  const [answeredIds, setAnsweredIds] = useState([])
+  const [unsaved, setUnsaved] = useState(null)
+  const alarms = ringing.filter(({ id }) => !answeredIds.includes(id))
+  const ids = alarms.map(({ id }) => id)
+  if (alarms.length === 0) return null
+
+  const silence = () => setAnsweredIds([...answeredIds, ...ids])
+
+  async function acknowledge () {
+    silence()
+    try {
+      await dispatch(acknowledgeAlarms(ids))
+    } catch (error) {
+      setAnsweredIds((answered) => answered.filter((id) => !ids.includes(id)))
+      setUnsaved({ ids, error })
+    }
+  }
+
+  const error = unsaved?.ids.some((id) => ids.includes(id)) ? unsaved.error : null
+  return <AlarmSheet alarms={alarms} error={error} onAcknowledge={acknowledge} onSilence={silence} />
+}

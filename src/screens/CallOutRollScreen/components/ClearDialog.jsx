@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
+
+import { clearTunnel, selectSilentHandsets, syncBriefly } from '../../../store/roll'
+import { selectUndergroundRows } from '../../../store/roll/lists'
+import { AditButton, AditNotice, AditText } from '../../../ui'
+import { BlastDialog, NameList, SilentHandsets, StaleWarning } from '../../roll'
+
+export function ClearDialog ({ callOut, tunnel, onGoTo, onClose }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const rows = useSelector((state) => selectUndergroundRows(state, tunnel.id))
+  const shownHandsets = useSelector((state) => selectSilentHandsets(state, tunnel.id), shallowEqual)
+  const [hasCaughtUp, setHasCaughtUp] = useState(null)
+  const isChecking = hasCaughtUp === null
+
+  useEffect(() => {
+    dispatch(syncBriefly()).then(setHasCaughtUp, () => setHasCaughtUp(false))
+  }, [dispatch])
+
+  return (
+    <BlastDialog
+      title={t('roll.clear.title', { tunnel: tunnel.name })}
+      confirmLabel={t(isChecking ? 'roll.clear.checking' : 'roll.clear.confirm')}
+      declineLabel={t('roll.backToRoll')}
+      isBlocked={isChecking || rows.length > 0}
+      onConfirm={() => dispatch(clearTunnel({ callOutId: callOut.id, shownHandsets }))}
+      onClose={onClose}
+    >
+      {rows.length > 0 && (
+        <AditNotice tone='danger' title={t('roll.clear.stillOnRoll', { count: rows.length })} detail={t('roll.clear.stillOnRollAdvice')} />
+      )}
+      <NameList rows={rows} />
+      <StaleWarning isSure={hasCaughtUp === false} />
+      <SilentHandsets handsets={shownHandsets}>
+        <AditButton icon='qrcode-scan' label={t('roll.silent.scan')} onPress={() => onGoTo('HandOver')} />
+      </SilentHandsets>
+      {rows.length === 0 && <AditText color='quiet'>{t('roll.clear.detail')}</AditText>}
+    </BlastDialog>
+  )
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectClosingCallOut, selectOpenCallOut } from '../../../store/roll'
+import { AditButton, AditEmptyState, AditNotice, AditScreen } from '../../../ui'
+import { RefusalNotice, useActText } from '../../roll'
+
+/** A call-out that was cancelled, or whose tunnel was reopened. It lists nobody: its roll no longer follows the tunnel. */
+export function EndedRoll ({ callOut, tunnel }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const current = useSelector((state) => selectOpenCallOut(state, tunnel.id) ?? selectClosingCallOut(state, tunnel.id))
+
+  const { ending, icon, ...act } = callOut.cancelledAt
+    ? { ending: 'cancelled', icon: 'cancel', at: callOut.cancelledAt, by: callOut.cancelledBy }
+    : { ending: 'reopened', icon: 'tunnel-outline', at: callOut.reopenedAt, by: callOut.reopenedBy }
+  const detail = useActText(`roll.over.${ending}Detail`, act)
+
+  const footer = current
+    ? <AditButton main label={t('roll.over.openCurrent')} onPress={() => navigation.setParams({ callOutId: current.id })} />
+    : <AditButton main label={t('roll.over.done')} onPress={() => navigation.goBack()} />
+
+  return (
+    <AditScreen title={tunnel.name} onBack={() => navigation.goBack()} footer={footer}>
+      {current && <AditNotice tone='danger' title={t(`roll.over.another.${current.state}`)} />}
+      <RefusalNotice callOut={callOut} />
+      <AditEmptyState icon={icon} title={t(`roll.over.${ending}`)} detail={detail} />
+    </AditScreen>
+  )
+}

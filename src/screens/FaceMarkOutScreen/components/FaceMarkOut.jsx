@@ -1,0 +1,83 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { markOut, selectStanding } from '../../../store/roll'
+import { SPACE } from '../../../styles'
+import { AditButton, AditEmptyState, AditScreen, AditStripe, useIsCramped } from '../../../ui'
+import { FaceViewfinder, useRecognition, useWarmGps } from '../../camera'
+import { useAttempt } from '../../hooks/useAttempt'
+import { useDevice } from '../../hooks/useDevice'
+import { CallOutTimer, RollCounts, StaleWarning, useTunnel } from '../../roll'
+import { LastMarkOut } from './LastMarkOut'
+import { RecognisedCard } from './RecognisedCard'
+
+export function FaceMarkOut ({ callOut, onBack }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { haptics } = useDevice()
+  const isCramped = useIsCramped()
+  const tunnel = useTunnel(callOut.tunnelId)
+  const { hint, match, hasNoFaces, onReading, release } = useRecognition()
+  const isOnRoll = useSelector((state) => Boolean(match && selectStanding(state, tunnel.id, match.employeeId).list))
+  const [lastEmployeeId, setLastEmployeeId] = useState(null)
+  const [unsaved, setUnsaved] = useState(null)
+  useWarmGps()
+
+  // A match alone marks nobody out: a wrong one would take the wrong name off the roll.
+  const { run: confirm, isBusy } = useAttempt(async () => {
+    const { employeeId, score } = match
+    try {
+      await dispatch(markOut({ callOutId: callOut.id, person: { employeeId }, method: 'face', matchScore: score }))
+      haptics.saved()
+      setLastEmployeeId(employeeId)
+      release()
+    } catch (error) {
+      haptics.refused()
+      setUnsaved({ match, error })
+    }
+  })
+
+  const summary = (
+    <>
+      <RollCounts callOut={callOut} />
+      <StaleWarning />
+    </>
+  )
+
+  return (
+    <AditScreen
+      title={tunnel.name}
+      onBack={onBack}
+      headerRight={<CallOutTimer callOut={callOut} style={styles.timer} />}
+      scrolls={false}
+      footer={<AditButton main tone='white' label={t('roll.face.confirm')} disabled={!isOnRoll} busy={isBusy} onPress={confirm} />}
+    >
+      {callOut.state === 'open' && <AditStripe />}
+      <ScrollView contentContainerStyle={styles.content}>
+        {!isCramped && summary}
+        {hasNoFaces
+          ? <AditEmptyState icon='face-recognition' title={t('roll.face.noFaces')} detail={t('roll.face.noFacesDetail')} />
+          : <FaceViewfinder hint={hint} onReading={onReading} style={styles.viewfinder} />}
+        {lastEmployeeId && !match && <LastMarkOut callOut={callOut} employeeId={lastEmployeeId} />}
+        {isCramped && summary}
+      </ScrollView>
+      {match && (
+        <RecognisedCard
+          callOut={callOut}
+          employeeId={match.employeeId}
+          isBusy={isBusy}
+          error={unsaved?.match === match ? unsaved.error : null}
+          onDismiss={release}
+        />
+      )}
+    </AditScreen>
+  )
+}
+
+const styles = StyleSheet.create({
+  timer: { paddingRight: 2 * SPACE },
+  content: { flexGrow: 1 },
+  viewfinder: { margin: SPACE }
+})

@@ -1,0 +1,54 @@
+import { personIdOf } from '@adit/rules'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import QRCode from 'react-native-qrcode-svg'
+import { useDispatch } from 'react-redux'
+
+import { advanceShowing, codeOnShow, startShowing } from '../../../handOver'
+import { joinDetails } from '../../../i18n'
+import { makeHandOver } from '../../../store/roll'
+import { SPACE } from '../../../styles'
+import { AditText } from '../../../ui'
+import { useIsOnShow } from '../../hooks/useIsOnShow'
+
+const MS_FOR_EACH_CODE = 500
+const LARGEST_SIDE = 52 * SPACE
+
+// A code needs a light margin of four squares, and the sparsest of ours is 45 squares a side.
+const MARGIN_SHARE = 4 / 45
+
+export function ShowCodes ({ tunnelId }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const isOnShow = useIsOnShow()
+  const side = Math.min(useWindowDimensions().width - 2 * SPACE, LARGEST_SIDE)
+  const [showing, setShowing] = useState(null)
+
+  // Timed from each drawing, so that a slow phone still leaves every code up long enough.
+  useEffect(() => {
+    if (!isOnShow) return
+    if (!showing) return setShowing(startShowing(dispatch(makeHandOver(tunnelId))))
+    const timer = setTimeout(() => setShowing(advanceShowing(showing, dispatch(makeHandOver(tunnelId)))), MS_FOR_EACH_CODE)
+    return () => clearTimeout(timer)
+  }, [dispatch, isOnShow, showing, tunnelId])
+
+  if (!showing) return null
+  const place = t('roll.handOver.code', { number: showing.index + 1, total: showing.pages.length })
+  const names = t('roll.handOver.names', { count: new Set(showing.pages.flat().map(personIdOf)).size })
+
+  return (
+    <View style={styles.showing}>
+      <View accessible role='img' aria-label={t('roll.handOver.codeLabel')}>
+        <QRCode value={codeOnShow(showing)} ecl='M' size={side} quietZone={MARGIN_SHARE * side} />
+      </View>
+      <AditText variant='heading' style={styles.words}>{joinDetails(names, place)}</AditText>
+      <AditText variant='detail' color='quiet' style={styles.words}>{t('roll.handOver.showAdvice')}</AditText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  showing: { alignItems: 'center', gap: SPACE },
+  words: { textAlign: 'center', paddingHorizontal: SPACE }
+})
