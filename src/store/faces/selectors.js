@@ -1,20 +1,38 @@
-import { FACE_MODEL_ID } from '@adit/rules'
+import { FACE_MODEL_ID, mayClockAt } from '@adit/rules'
 import { createSelector } from '@reduxjs/toolkit'
 
 import { selectRecords } from '../records'
+import { selectEmployeesByName } from '../roster'
+import { selectAccount } from '../session/sessionSlice'
 
 // An enrolment that is still on its way up is later than whatever the server has.
-const isLater = (template, other) => template.receivedAt && other.receivedAt
-  ? template.receivedAt > other.receivedAt
-  : !template.receivedAt && (Boolean(other.receivedAt) || template.sequence > other.sequence)
+const arrivalOf = (template) => template.receivedAt ? Date.parse(template.receivedAt) : Infinity
+
+// Two that wait together, or went up in one batch, were made on one handset.
+const isLater = (template, other) =>
+  arrivalOf(template) === arrivalOf(other) ? template.sequence > other.sequence : arrivalOf(template) > arrivalOf(other)
+
+const wasRefused = (template) => template.syncError && !template.receivedAt
 
 /** Each enrolled employee's one template for this handset's model, as a Map by employee id. */
 export const selectTemplates = createSelector([(state) => selectRecords(state, 'face-templates')], (templates) => {
   const latest = new Map()
   for (const template of templates) {
-    const isUsable = template.modelId === FACE_MODEL_ID && template.sealedVector && (template.receivedAt || !template.syncError)
+    const isUsable = template.modelId === FACE_MODEL_ID && template.sealedVector && !wasRefused(template)
     const other = latest.get(template.employeeId)
     if (isUsable && (!other || isLater(template, other))) latest.set(template.employeeId, template)
   }
   return latest
 })
+
+/** The active employees of the account's sites. Those with no face come first, and the account's crews lead each part. */
+export const selectEmployeesToEnrol = createSelector(
+  [selectEmployeesByName, selectAccount, selectTemplates],
+  (employees, account, templates) => {
+    const hasFace = ({ id }) => templates.has(id)
+    const isOwnCrew = ({ crewId }) => account.crewIds.includes(crewId)
+    return employees
+      .filter(({ active, homeSiteId }) => account && active && mayClockAt(account, homeSiteId))
+      .sort((a, b) => hasFace(a) - hasFace(b) || isOwnCrew(b) - isOwnCrew(a))
+  }
+)

@@ -1,2 +1,5 @@
 export * from './actions/clockPerson'
+export * from './actions/confirmPunch'
+export * from './crewProgress'
+export * from './geoVerdict'
 export * from './selectors'

@@ -5,7 +5,7 @@ import { fixTaken, watchStarted, watchStopped } from '../locationSlice'
 export const watchPosition = () => (dispatch, getState, { device }) => {
   dispatch(readClock())
   dispatch(watchStarted(getState().time.reading))
-  const stop = device.location.watch((fix) => dispatch(fixTaken(fix)))
+  const stop = device.location.watch((fix) => dispatch(fixTaken({ fix, now: device.clock.now() })))
 
   return () => {
     stop()

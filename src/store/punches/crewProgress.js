@@ -1,0 +1,35 @@
+import { coversDay } from '@adit/rules'
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { formatISO } from 'date-fns/formatISO'
+
+import { selectRecords } from '../records'
+import { selectStandings } from '../roll/standings'
+import { selectCrewMembers, selectSiteTunnels } from '../roster'
+import { selectCurrentTime } from '../time'
+
+const selectToday = (state) => formatISO(selectCurrentTime(state), { representation: 'date' })
+
+const selectIdsOnLeave = createSelector(
+  [(state) => selectRecords(state, 'leave-requests'), selectToday],
+  (requests, today) => new Set(requests
+    .filter((request) => request.status === 'approved' && coversDay(request, today))
+    .map(({ employeeId }) => employeeId))
+)
+
+const idsOnRolls = weakMapMemoize((...standingsOfEachTunnel) =>
+  new Set(standingsOfEachTunnel.flat().filter(({ list }) => list).map(({ personId }) => personId)))
+
+const selectIdsOnRolls = (state) => idsOnRolls(...selectSiteTunnels(state).map(({ id }) => selectStandings(state, id)))
+
+/** The account's crews as three lists of employees. Whoever is on any tunnel's roll is `in`, even if on leave. */
+export const selectCrewProgress = createSelector(
+  [selectCrewMembers, selectIdsOnRolls, selectIdsOnLeave],
+  (members, idsOnRolls, idsOnLeave) => {
+    const onSurface = members.filter(({ id }) => !idsOnRolls.has(id))
+    return {
+      in: members.filter(({ id }) => idsOnRolls.has(id)),
+      notIn: onSurface.filter(({ id }) => !idsOnLeave.has(id)),
+      onLeave: onSurface.filter(({ id }) => idsOnLeave.has(id))
+    }
+  }
+)
