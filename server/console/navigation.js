@@ -27,7 +27,8 @@ const sectionsFor = ({ pendingLeave, isRunning }) => ({
 
 function menuFor (route, state) {
   const isUnder = (path) => route === `/console${path}` || (path !== '' && route.startsWith(`/console${path}/`))
-  const linkTo = ({ path, also = [], ...link }) => ({ ...link, href: `/console${path}`, isCurrent: [path, ...also].some(isUnder) })
+  const linkTo = ({ path, also = [], ...link }) =>
+    ({ ...link, href: `/console${path}`, isCurrent: [path, ...also].some(isUnder) })
   return Object.entries(sectionsFor(state)).map(([heading, links]) => ({ heading, links: links.map(linkTo) }))
 }
 

@@ -28,7 +28,8 @@ describe('the console\'s protection', () => {
 
       expect(paths.length).toBeGreaterThan(20)
       for (const path of paths) {
-        expect([path, (await consoleClient(server.app).send(method, path)).path]).toEqual([path, expect.stringContaining('/sign-in?')])
+        expect([path, (await consoleClient(server.app).send(method, path)).path])
+          .toEqual([path, expect.stringContaining('/sign-in?')])
       }
     })
   }
@@ -69,7 +70,8 @@ describe('the console\'s protection', () => {
   it('refuses the token of another session', async () => {
     const { browser } = await server.signInAnother()
 
-    expect((await server.browser.post('/console/leave-types', { name: 'Forged', _csrf: browser.csrfToken() })).status).toBe(403)
+    expect((await server.browser.post('/console/leave-types', { name: 'Forged', _csrf: browser.csrfToken() })).status)
+      .toBe(403)
   })
 
   it('refuses a sign-in that has no token', async () => {

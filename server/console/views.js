@@ -21,7 +21,9 @@ export async function renderViews (app) {
     return eta.render(`partials/${name}`, { ...data, page: this })
   }
 
-  await app.register(view, { engine: { eta }, root: CONSOLE_FOLDER, production: true, defaultContext: { format, part, LIMITS } })
+  await app.register(view, {
+    engine: { eta }, root: CONSOLE_FOLDER, production: true, defaultContext: { format, part, LIMITS }
+  })
   app.addHook('onRequest', async (request, reply) => { reply.locals.takeMessage = () => takeMessage(request, reply) })
 }
 

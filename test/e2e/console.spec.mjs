@@ -19,7 +19,7 @@ const FENCE = `<?xml version="1.0" encoding="UTF-8"?>
   121.50,-30.78,0 121.51,-30.78,0 121.51,-30.77,0 121.50,-30.77,0 121.50,-30.78,0
 </coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark></kml>`
 
-const AT_THE_PORTAL = { lat: -30.775, lng: 121.505, accuracyM: 8 }
+const AT_THE_PORTAL = { lat: -30.775, lng: 121.505, accuracyM: 8, geoStatus: 'accepted' }
 
 const ROSTER = `Employee number,Full name,Site,Crew
 1001,Thandi Mokoena,Long Reef,
@@ -143,7 +143,7 @@ describe('a company gets from an empty database to a timesheet', () => {
     const { accessToken, pack } = await callApi('/auth/login', { employeeNumber: '1001', password, handset: newHandset() })
     const employeeId = pack.employees.find(({ number }) => number === '00417').id
     const punch = (direction, at) => callApi('/punches', {
-      id: randomUUID(), employeeId, tunnelId: pack.tunnels[0].id, direction, at, ...AT_THE_PORTAL, matchScore: 0.93, geoStatus: 'accepted'
+      id: randomUUID(), employeeId, tunnelId: pack.tunnels[0].id, direction, at, matchScore: 0.93, ...AT_THE_PORTAL
     }, accessToken)
 
     expect(await punch('in', '2025-03-09T21:50:00+08:00')).toMatchObject({ geoStatus: 'accepted' })

@@ -79,6 +79,7 @@ describe('an account\'s access', () => {
   })
 
   it('is listed by site and role', async () => {
-    expect((await browser.get(`/console/accounts?site=${mine.south.id}&show=supervisor`)).rowHeadings).toEqual(['Bree Walsh'])
+    expect((await browser.get(`/console/accounts?site=${mine.south.id}&show=supervisor`)).rowHeadings)
+      .toEqual(['Bree Walsh'])
   })
 })

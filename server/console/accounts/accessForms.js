@@ -28,7 +28,8 @@ export async function accessForms (app, { db }) {
   formPage(app, db, '/accounts/:id/end-sessions', {
     view: 'accounts/endSessions',
     load,
-    save: (tx, values, { account }) => change(tx, account, sql`credential_version = credential_version + 1`, 'Ended the sessions')
+    save: (tx, values, { account }) =>
+      change(tx, account, sql`credential_version = credential_version + 1`, 'Ended the sessions')
   })
 
   formPage(app, db, '/accounts/:id/disable', {

@@ -48,14 +48,14 @@ export function checkRights (mine, rights) {
 
   const tunnel = tunnels.find(({ siteId }) => !couldAnswerFor(rights, siteId))
   if (tunnel) {
-    throw new FieldRefusal('tunnelIds',
-      `Only a superintendent of ${siteNameOf(mine, tunnel)} can answer for ${tunnel.name}. Untick it, or give them that role and site.`)
+    const rule = `Only a superintendent of ${siteNameOf(mine, tunnel)} can answer for ${tunnel.name}.`
+    throw new FieldRefusal('tunnelIds', `${rule} Untick it, or give them that role and site.`)
   }
 
   const crew = crews.find(({ siteId }) => !mayClockAt(rights, siteId))
   if (crew) {
-    throw new FieldRefusal('crewIds',
-      `Only a supervisor or superintendent of ${siteNameOf(mine, crew)} can lead ${crew.name}. Untick it, or give them such a role and site.`)
+    const rule = `Only a supervisor or superintendent of ${siteNameOf(mine, crew)} can lead ${crew.name}.`
+    throw new FieldRefusal('crewIds', `${rule} Untick it, or give them such a role and site.`)
   }
 }
 
@@ -63,10 +63,12 @@ export async function saveRights (tx, id, { role, siteIds, tunnelIds, crewIds })
   await tx.row(sql`update accounts set role = ${role} where id = ${id}`)
 
   await tx.row(sql`delete from account_sites where account_id = ${id} and site_id <> all(${siteIds})`)
-  await tx.row(sql`insert into account_sites (account_id, site_id) select ${id}, unnest(${siteIds}::uuid[]) on conflict do nothing`)
+  await tx.row(sql`
+    insert into account_sites (account_id, site_id) select ${id}, unnest(${siteIds}::uuid[]) on conflict do nothing`)
 
   await tx.row(sql`delete from account_crews where account_id = ${id} and crew_id <> all(${crewIds})`)
-  await tx.row(sql`insert into account_crews (account_id, crew_id) select ${id}, unnest(${crewIds}::uuid[]) on conflict do nothing`)
+  await tx.row(sql`
+    insert into account_crews (account_id, crew_id) select ${id}, unnest(${crewIds}::uuid[]) on conflict do nothing`)
 
   await tx.row(sql`update tunnels set superintendent_id = null where superintendent_id = ${id} and id <> all(${tunnelIds})`)
   await tx.row(sql`update tunnels set superintendent_id = ${id} where id = any(${tunnelIds})`)

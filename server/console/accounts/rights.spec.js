@@ -48,7 +48,8 @@ describe('an account\'s rights', () => {
   })
 
   it('give no crew to a gate officer', async () => {
-    expect((await setRights(mine.accounts.gate, { crewIds: mine.drillers.id })).errors.crewIds).toContain('can lead Drillers')
+    expect((await setRights(mine.accounts.gate, { crewIds: mine.drillers.id })).errors.crewIds)
+      .toContain('can lead Drillers')
   })
 
   it('do not let a demoted superintendent keep a tunnel', async () => {

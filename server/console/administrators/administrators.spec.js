@@ -39,7 +39,8 @@ describe('administrators', () => {
     const { administrator, browser } = await server.signInAnother()
     await changePassword(browser, administrator.password)
 
-    expect((await consoleClient(server.app).signIn({ ...administrator, password: 'a fresh password' })).path).toBe('/console')
+    expect((await consoleClient(server.app).signIn({ ...administrator, password: 'a fresh password' })).path)
+      .toBe('/console')
   })
 
   it('stays signed in only where the password was changed', async () => {
@@ -52,7 +53,8 @@ describe('administrators', () => {
   })
 
   it('needs the current password to change it', async () => {
-    expect((await changePassword(server.browser, 'wrong')).errors).toEqual({ currentPassword: 'That is not your current password.' })
+    expect((await changePassword(server.browser, 'wrong')).errors)
+      .toEqual({ currentPassword: 'That is not your current password.' })
   })
 
   it('catches a slip in the new password', async () => {

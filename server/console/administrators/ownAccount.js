@@ -2,7 +2,6 @@ import { tryPassword } from '../../auth/tryPassword.js'
 import { sql } from '../../database/index.js'
 import { redirectWith } from '../flash.js'
 import { field, FieldRefusal, newForm, submitForm } from '../forms/index.js'
-import { logChange } from '../log/logChange.js'
 import { changeOwnPassword } from './administrators.js'
 import { endSession, startSession } from './sessions.js'
 

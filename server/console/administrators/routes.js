@@ -21,7 +21,8 @@ export async function administratorRoutes (app, { db }) {
     const administrators = await db.rows(sql`
       select id, number, name, disabled, id = ${request.administrator.id} as is_self,
         (select count(*) from administrator_sessions
-          where administrator_id = id and credential_version = administrators.credential_version and ${IS_UNEXPIRED}) as sessions
+          where administrator_id = id and credential_version = administrators.credential_version and ${IS_UNEXPIRED}
+        ) as sessions
       from administrators order by disabled, lower(name)`)
     return reply.viewAsync('administrators/administrators', { administrators })
   })

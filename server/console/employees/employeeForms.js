@@ -48,7 +48,8 @@ export async function employeeForms (app, { db }) {
     async save (tx, values) {
       const { id } = await tx.row(sql`${insertInto('employees', Object.keys(values), [values])} returning id`)
       const added = await readEmployee(tx, id)
-      return { summary: `Added the employee ${nameOf(added)}`, details: describe(LABELS, added), next: linkToEmployee(added).href }
+      const details = describe(LABELS, added)
+      return { summary: `Added the employee ${nameOf(added)}`, details, next: linkToEmployee(added).href }
     }
   })
 

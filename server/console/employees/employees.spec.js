@@ -16,7 +16,9 @@ describe('employees', () => {
   after(() => server.stop())
 
   const add = (fields) =>
-    browser.post('/console/employees/new', { number: 'N1', fullName: 'Nia Cole', homeSiteId: mine.north.id, active: 'on', ...fields })
+    browser.post('/console/employees/new', {
+      number: 'N1', fullName: 'Nia Cole', homeSiteId: mine.north.id, active: 'on', ...fields
+    })
   const list = (query) => browser.get(`/console/employees?${new URLSearchParams(query)}`)
 
   it('finds a name whatever its accents, case and word order', async () => {
@@ -32,7 +34,8 @@ describe('employees', () => {
   })
 
   it('lists one crew', async () => {
-    expect((await list({ site: mine.north.id, crew: mine.drillers.id })).rowHeadings).toEqual(['Ana Ruvo', 'Ben Okoro', 'Eli Moyo'])
+    expect((await list({ site: mine.north.id, crew: mine.drillers.id })).rowHeadings)
+      .toEqual(['Ana Ruvo', 'Ben Okoro', 'Eli Moyo'])
   })
 
   it('pages through 20,000 and keeps the filter', async () => {
@@ -56,7 +59,8 @@ describe('employees', () => {
   })
 
   it('refuses a number that is taken', async () => {
-    expect((await add({ number: mine.ana.number.toLowerCase() })).errors.number).toContain('Another employee has this number.')
+    expect((await add({ number: mine.ana.number.toLowerCase() })).errors.number)
+      .toContain('Another employee has this number.')
   })
 
   it('refuses a crew of another site', async () => {

@@ -14,7 +14,9 @@ describe('the console\'s forms', () => {
   after(() => server.stop())
 
   const addEmployee = (fields) =>
-    browser.post('/console/employees/new', { number: 'N1', fullName: 'Nia Cole', homeSiteId: mine.north.id, active: 'on', ...fields })
+    browser.post('/console/employees/new', {
+      number: 'N1', fullName: 'Nia Cole', homeSiteId: mine.north.id, active: 'on', ...fields
+    })
 
   it('shows each error beside its field', async () => {
     const page = await addEmployee({ number: ' ', fullName: 'x'.repeat(201), homeSiteId: 'north' })

@@ -18,7 +18,8 @@ describe('handsets', () => {
     await session.get('/changes?pending=4&queued=12')
     await server.db.row(sql`update handsets set last_heard_at = '2025-03-09T03:40Z' where id = ${session.handset.id}`)
 
-    expect((await browser.get('/console/handsets?search=portal+1')).text).toMatch(/Portal 1 Sipho Dube 9 Mar 2025, 05:40 .* 12 waiting/)
+    expect((await browser.get('/console/handsets?search=portal+1')).text)
+      .toMatch(/Portal 1 Sipho Dube 9 Mar 2025, 05:40 .* 12 waiting/)
   })
 
   it('warn of a queue before they are revoked', async () => {

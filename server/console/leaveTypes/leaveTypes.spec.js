@@ -20,7 +20,8 @@ describe('leave types', () => {
   }
 
   it('refuses a name that is taken, in any letter case', async () => {
-    expect((await browser.post('/console/leave-types', { name: 'ANNUAL' })).errors.name).toContain('already a type with this name')
+    expect((await browser.post('/console/leave-types', { name: 'ANNUAL' })).errors.name)
+      .toContain('already a type with this name')
   })
 
   it('stops offering a retired type', async () => {
@@ -39,7 +40,9 @@ describe('leave types', () => {
     const handset = await server.signIn(mine.accounts.employee)
     await addAndRetire('Jury')
     const { employeeId } = mine.accounts.employee
-    const request = { id: randomUUID(), employeeId, type: 'Jury', startDate: '2027-03-03', endDate: '2027-03-05', status: 'pending' }
+    const request = {
+      id: randomUUID(), employeeId, type: 'Jury', startDate: '2027-03-03', endDate: '2027-03-05', status: 'pending'
+    }
 
     expect((await handset.post('/leave-requests', request)).status).toBe(201)
   })

@@ -9,7 +9,7 @@ const readLeaveTypes = (db) => db.rows(sql`
   from leave_types left join (select type, count(*) as requests from leave_requests group by type) used on type = name
   order by not active, lower(name)`)
 
-const loadLeaveType = async (db, { params }) =>
+const load = async (db, { params }) =>
   ({ leaveType: found(await db.row(sql`select id, name from leave_types where id = ${params.id}`)), back })
 
 const setActive = (active, verb) => async (tx, values, { leaveType }) => {
@@ -31,6 +31,6 @@ export async function leaveTypeRoutes (app, { db }) {
     }
   })
 
-  formPage(app, db, '/leave-types/:id/retire', { view: 'leaveTypes/retire', load: loadLeaveType, save: setActive(false, 'Retired') })
-  formPage(app, db, '/leave-types/:id/restore', { view: 'leaveTypes/restore', load: loadLeaveType, save: setActive(true, 'Restored') })
+  formPage(app, db, '/leave-types/:id/retire', { view: 'leaveTypes/retire', load, save: setActive(false, 'Retired') })
+  formPage(app, db, '/leave-types/:id/restore', { view: 'leaveTypes/restore', load, save: setActive(true, 'Restored') })
 }

@@ -19,7 +19,12 @@ export async function readSteps (db) {
 
   const steps = [
     { key: 'site', title: 'Add a site', href: '/console/sites/new', isDone: Boolean(siteId) },
-    { key: 'fence', title: 'Import its geofence', href: siteId && `/console/imports/geofence/${siteId}`, isDone: mine.hasFence },
+    {
+      key: 'fence',
+      title: 'Import its geofence',
+      href: siteId && `/console/imports/geofence/${siteId}`,
+      isDone: mine.hasFence
+    },
     { key: 'tunnel', title: 'Add a tunnel', href: siteId && `/console/sites/${siteId}/tunnels/new`, isDone: mine.hasTunnel },
     { key: 'roster', title: 'Import the roster', href: siteId && '/console/imports/roster', isDone: mine.hasRoster },
     {

@@ -47,11 +47,13 @@ describe('sites, tunnels and crews', () => {
     await giveTunnelB(successor)
 
     expect(await handset.news('tunnels')).toMatchObject([{ id: mine.tunnelB.id, superintendentId: successor.id }])
-    expect(await handset.news('accounts')).toContainEqual(expect.objectContaining({ id: successor.id, tunnelIds: [mine.tunnelB.id] }))
+    expect(await handset.news('accounts'))
+      .toContainEqual(expect.objectContaining({ id: successor.id, tunnelIds: [mine.tunnelB.id] }))
   })
 
   it('gives no tunnel to a supervisor', async () => {
-    expect((await giveTunnelB(mine.accounts.supervisor)).errors.superintendentId).toContain('Choose a superintendent of North')
+    expect((await giveTunnelB(mine.accounts.supervisor)).errors.superintendentId)
+      .toContain('Choose a superintendent of North')
   })
 
   it('gives no tunnel to a superintendent of another site', async () => {
@@ -82,6 +84,7 @@ describe('sites, tunnels and crews', () => {
   })
 
   it('keeps a crew that has members', async () => {
-    expect((await browser.post(`/console/crews/${mine.drillers.id}/delete`)).text).toContain('Move its members to another crew first')
+    expect((await browser.post(`/console/crews/${mine.drillers.id}/delete`)).text)
+      .toContain('Move its members to another crew first')
   })
 })

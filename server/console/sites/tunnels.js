@@ -10,7 +10,8 @@ export const couldAnswerFor = (account, siteId) =>
 export async function readTunnels (db, condition = sql`true`) {
   const tunnels = await db.rows(sql`
     select id, site_id, name, superintendent_id,
-      exists (select from call_outs where tunnel_id = tunnels.id and state = 'open' and merged_into is null) as has_open_call_out
+      exists (select from call_outs where tunnel_id = tunnels.id and state = 'open' and merged_into is null)
+        as has_open_call_out
     from tunnels where ${condition} order by lower(name)`)
   const accounts = await db.rows(selectAccounts(sql`accounts.id = any(${tunnels.map((tunnel) => tunnel.superintendentId)})`))
 
