@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit'
 /** What the handset remembers between visits to a screen. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { tunnelId: null, gateSiteId: null, cameraFacing: 'back' },
+  initialState: { tunnelId: null, gateSiteId: null, cameraFacing: 'back', isTorchOn: false },
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload })
   }
