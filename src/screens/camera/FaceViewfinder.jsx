@@ -15,8 +15,6 @@ import { FaceOval } from './FaceOval'
 // A wider picture would crop the top and bottom off the oval.
 const WIDEST_PICTURE = 1.25
 
-const REFUSALS = ['notRecognised', 'notSamePerson']
-
 /**
  * The face camera, with the oval and the words for `hint`. It grows to fill its parent, and runs only while its screen
  * is on show. `ovalColor` is a name among the colours.
@@ -51,7 +49,7 @@ export function FaceViewfinder ({ hint, ovalColor = 'text', onReading, style }) 
     )
   }
 
-  const isRefusal = REFUSALS.includes(hint)
+  const isRefusal = hint === 'notRecognised'
   return (
     <View style={[styles.box, style]} onLayout={measure}>
       <View style={styles.backdrop}>
