@@ -34,6 +34,12 @@ describe('a correction', () => {
     expect(sheetOf([mocked, punchOut('14:00')], { corrections: [count(mocked)] })).toMatchObject(SETTLED_DAY)
   })
 
+  it('leaves nothing to decide about a shift that was added on a day of leave', () => {
+    const approvedLeave = [{ type: 'Annual', startDate: '2027-03-09', endDate: '2027-03-09' }]
+
+    expect(sheetOf([punchOut('14:00')], { approvedLeave, corrections: [add('in', '06:00')] })).toMatchObject(SETTLED_DAY)
+  })
+
   it('does not settle a missing Out by counting the In', () => {
     const alone = punchIn('06:00', { geoStatus: 'noFix' })
 

@@ -22,7 +22,7 @@ export function problemsOf (clocking, pairing, { now, isOnLeave }) {
   if (NOTHING_TO_DECIDE.includes(clocking.leftOut)) return [clocking.leftOut]
 
   const shift = pairing.shiftOf.get(clocking)
-  const isVouchedFor = clocking.correction?.kind === 'count'
+  const isVouchedFor = Boolean(clocking.correction)
   if (shift) return isVouchedFor ? [] : [...problemsInShift(clocking, shift, isOnLeave), ...clocking.doubts]
 
   // A repeat of a clocking that is in no shift shares its exception.

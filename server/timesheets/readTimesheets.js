@@ -5,7 +5,7 @@ import { PUNCH_ORIGIN } from './readRecords.js'
 import { MARGIN_MS, timesheetOf } from './timesheet.js'
 
 // Bounds what is in memory at once, however large the site and however long the period.
-const PERSON_DAYS_AT_ONCE = 3000
+const PERSON_DAYS_AT_ONCE = 1000
 
 // As a number, which spares a large site's month from turning a quarter of a million instants into text and back.
 const TIME = sql`round(date_part('epoch', at) * 1000) as time`

@@ -7,6 +7,8 @@ const offsetAt = (time, timeZone) => tzOffset(timeZone, new Date(time)) * MINUTE
 export const wallClock = (instant, timeZone) =>
   toInstant(new Date(instant).getTime() + offsetAt(instant, timeZone)).slice(0, 19).replace('T', ' ')
 
+export const dayAt = (instant, timeZone) => wallClock(instant, timeZone).slice(0, 10)
+
 /** When a site's clocks showed HH:mm on a day, earliest first: never as daylight saving starts, and twice as it ends. */
 export function timesShowing (day, timeOfDay, timeZone) {
   const shown = Date.parse(`${day}T${timeOfDay}Z`)

@@ -5,6 +5,8 @@
 
 /* One line a person, so that a roll takes few sheets. */
 @media print {
+  .figures, .facts { grid-template-columns: repeat(5, 1fr); gap: 8px }
   .roll { table-layout: auto }
+  .roll :is(th, td) { padding-inline: 6px }
   .roll th small { display: inline }
 }

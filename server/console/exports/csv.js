@@ -13,11 +13,14 @@ export const SEPARATORS = {
 }
 
 const SURVIVES_AS_A_NUMBER = /^[1-9]\d{0,10}$/
-const READS_AS_A_NUMBER_OR_DATE = /^[\d.,($]|^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\W*\d+$/i
+const MONTH = /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/i
+const READS_AS_A_NUMBER_OR_TIME = /^(?=.*\d)\P{Letter}+(e\P{Letter}+|[ap]m?)?$/iu
 
-/** A spreadsheet would open the code 00417 as 417, 12E3 as 12000 and 3-4 as a date. An apostrophe keeps it text. */
-export const asCode = (code) =>
-  READS_AS_A_NUMBER_OR_DATE.test(code) && !SURVIVES_AS_A_NUMBER.test(code) ? `'${code}` : code
+/** A spreadsheet would open a name such as 00417 as 417, 12E3 as 12000 and 3-4 as a date. An apostrophe keeps it text. */
+export function asText (name) {
+  const wouldChange = name && READS_AS_A_NUMBER_OR_TIME.test(name.replace(MONTH, '')) && !SURVIVES_AS_A_NUMBER.test(name)
+  return wouldChange ? `'${name}` : name
+}
 
 /** Streams `batches`, an async iterator of lists of things. `columns` is { heading: (thing) => cell }. */
 export async function sendCsv (reply, { filename, separator, columns, batches }) {

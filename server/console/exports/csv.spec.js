@@ -4,7 +4,7 @@ import { describe, it } from 'node:test'
 import { expect } from 'expect'
 import Fastify from 'fastify'
 
-import { asCode, sendCsv } from './csv.js'
+import { asText, sendCsv } from './csv.js'
 
 async function startDownload (t, batches) {
   const app = Fastify({ forceCloseConnections: true })
@@ -60,12 +60,12 @@ describe('a code in a spreadsheet', () => {
   it('is kept as text when it would turn into another number or a date', () => {
     const codes = ['00417', '12E3', '3-4', '1.10', '1234567890123456', 'MAR1']
 
-    expect(codes.map(asCode)).toEqual(codes.map((code) => `'${code}`))
+    expect(codes.map(asText)).toEqual(codes.map((code) => `'${code}`))
   })
 
   it('is otherwise left as it is', () => {
-    const codes = ['417', 'E101', 'C-2041', 'CA 123-456']
+    const codes = ['417', 'E101', 'C-2041', 'CA 123-456', '3 Shaft', 'Maria']
 
-    expect(codes.map(asCode)).toEqual(codes)
+    expect(codes.map(asText)).toEqual(codes)
   })
 })

@@ -1,11 +1,11 @@
-import { asCode } from './csv.js'
+import { asText } from './csv.js'
 
 export const yesOrNo = (isSo) => isSo ? 'Yes' : 'No'
 
 export const personColumns = (site) => ({
-  'Employee number': ({ person }) => asCode(person.number),
+  'Employee number': ({ person }) => asText(person.number),
   'Full name': ({ person }) => person.fullName,
-  Crew: ({ person }) => person.crewName,
+  Crew: ({ person }) => asText(person.crewName),
   Contractor: ({ person }) => yesOrNo(person.isContractor),
-  Site: () => site.name
+  Site: () => asText(site.name)
 })

@@ -6,6 +6,7 @@ import { readPunches } from '../../timesheets/readRecords.js'
 import { isClockedAt, peopleInBatches } from '../../timesheets/readTimesheets.js'
 import { wallClock } from '../../timesheets/wallClock.js'
 import { CORRECTIONS, DIRECTIONS, GEO_STATUSES, PROBLEMS, SOURCES } from '../../timesheets/words.js'
+import { asText } from './csv.js'
 import { personColumns, yesOrNo } from './personColumns.js'
 
 async function * punches (db, scope) {
@@ -25,7 +26,7 @@ export function punchExport (db, scope) {
     batches: punches(db, scope),
     columns: {
       ...personColumns(site),
-      Tunnel: ({ punch }) => tunnelName(punch.tunnelId),
+      Tunnel: ({ punch }) => asText(tunnelName(punch.tunnelId)),
       Direction: ({ punch }) => DIRECTIONS[punch.direction],
       Time: ({ punch }) => wallClock(punch.at, site.timeZone),
       'Time (UTC)': ({ punch }) => punch.at,
@@ -39,7 +40,7 @@ export function punchExport (db, scope) {
       Flags: ({ punch }) => flagsOf(punch).map((flag) => PROBLEMS[flag]).join(', '),
       Correction: ({ punch }) => CORRECTIONS[punch.correction],
       'Recorded by': ({ punch }) => punch.capturedByName,
-      Handset: ({ punch }) => punch.handsetName,
+      Handset: ({ punch }) => asText(punch.handsetName),
       Received: ({ punch }) => wallClock(punch.receivedAt, site.timeZone),
       'Punch id': ({ punch }) => punch.id
     }

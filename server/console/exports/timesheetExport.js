@@ -1,7 +1,8 @@
 import { peopleInBatches, readTimesheets } from '../../timesheets/readTimesheets.js'
 import { entriesOf } from '../../timesheets/timesheet.js'
 import { wallClock } from '../../timesheets/wallClock.js'
-import { PROBLEMS } from '../../timesheets/words.js'
+import { PROBLEMS, SOURCES } from '../../timesheets/words.js'
+import { asText } from './csv.js'
 import { personColumns, yesOrNo } from './personColumns.js'
 
 async function * entries (db, scope) {
@@ -25,11 +26,13 @@ export function timesheetExport (db, scope) {
       Entry: ({ shift, exception }) => (shift && 'Shift') ?? (exception && 'Exception') ?? 'Leave',
       In: ({ shift, exception }) => timeIf('in', shift?.start ?? exception?.clocking),
       Out: ({ shift, exception }) => timeIf('out', shift?.end ?? exception?.clocking),
-      Tunnel: ({ shift, exception }) => shift?.tunnelIds.map(tunnelName).join(', ') ?? tunnelName(exception?.clocking.tunnelId),
+      Tunnel: ({ shift, exception }) =>
+        asText(shift?.tunnelIds.map(tunnelName).join(', ') ?? tunnelName(exception?.clocking.tunnelId)),
       Minutes: ({ shift }) => shift?.minutes,
       Hours: ({ shift }) => shift && Number((shift.minutes / 60).toFixed(2)),
+      'Ended by': ({ shift }) => SOURCES[shift?.end.source],
       Corrected: ({ shift }) => shift && yesOrNo(shift.isCorrected),
-      'Leave type': ({ leaveType }) => leaveType,
+      'Leave type': ({ leaveType }) => asText(leaveType),
       Exception: ({ exception }) => exception?.problems.map((problem) => PROBLEMS[problem]).join(', ')
     }
   }

@@ -3,7 +3,7 @@ import { periodOf } from '../../timesheets/period.js'
 import { wallClock } from '../../timesheets/wallClock.js'
 import { PROBLEMS } from '../../timesheets/words.js'
 import { beganAt, selectVisits, stateOf } from '../visitors/visitLog.js'
-import { asCode } from './csv.js'
+import { asText } from './csv.js'
 import { yesOrNo } from './personColumns.js'
 
 async function * visitsByDay (db, { site, period }) {
@@ -16,12 +16,12 @@ export function visitorExport (db, scope) {
   return {
     batches: visitsByDay(db, scope),
     columns: {
-      Site: () => site.name,
+      Site: () => asText(site.name),
       Name: (visit) => visit.name,
-      Company: (visit) => visit.company,
+      Company: (visit) => asText(visit.company),
       Kind: (visit) => visit.kind === 'employee' ? 'Company employee' : 'External',
-      'Employee number': (visit) => visit.employeeNumber && asCode(visit.employeeNumber),
-      Vehicle: (visit) => visit.vehicle && asCode(visit.vehicle),
+      'Employee number': (visit) => asText(visit.employeeNumber),
+      Vehicle: (visit) => asText(visit.vehicle),
       Host: (visit) => visit.hostName,
       In: (visit) => local(visit.inAt),
       'Expected out': (visit) => local(visit.expectedOutAt),

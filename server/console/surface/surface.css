@@ -1,7 +1,16 @@
 @import url(../blasts/roll.css);
 
-.stale { position: sticky; z-index: 1; top: 8px; padding: 14px var(--inset); border: 3px solid var(--red); border-radius: var(--corner); background: var(--red-fill) }
+.stale { position: sticky; z-index: 1; top: 8px; padding: 14px var(--inset); border-radius: var(--corner); background: var(--amber); color: var(--on-amber) }
+.stale a:hover { color: inherit }
 .stale strong { font: 700 1.5rem var(--condensed); letter-spacing: .04em; text-transform: uppercase }
+.stale:not([hidden]) + #record { outline: 3px dashed var(--amber); outline-offset: 8px }
+.as-at { display: flex; flex-wrap: wrap; gap: 0 24px; color: var(--quiet); font-size: .875rem }
+.as-at strong { color: var(--text) }
+
+.overview { display: grid; grid-template-columns: repeat(auto-fill, minmax(150px, 1fr)); gap: 0 8px; padding: 8px var(--inset); border-top: 1px solid var(--line) }
+.overview a { display: flex; align-items: center; gap: 10px; padding: 6px 0; line-height: 1.25; text-decoration: none; overflow-wrap: anywhere }
+.overview b { flex: none; font: 700 1.75rem var(--condensed) }
+.panel[id] { scroll-margin-top: 72px }
 
 .tunnel-state { position: relative; display: grid; gap: 2px; padding: 12px var(--inset) 12px 44px; border: 1px solid var(--amber); border-radius: var(--corner); background: var(--panel); text-decoration: none }
 .tunnel-state strong { font: 700 1.375rem/1.2 var(--condensed) }
@@ -35,7 +44,9 @@
 @media print {
   #record { display: block }
   #record > * { margin-bottom: 10px }
-  .stale { position: static }
+  .stale { position: static; border: 4px solid; background: none; color: var(--text) }
+  .stale:not([hidden]) + #record { outline: 0 }
   .roll thead .number { width: auto }
   .roll small { display: inline }
+  .roll td:nth-child(3) { white-space: nowrap }
 }

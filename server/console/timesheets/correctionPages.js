@@ -1,4 +1,4 @@
-import { toInstant } from '@adit/rules'
+import { HOUR, toInstant } from '@adit/rules'
 
 import { sql } from '../../database/index.js'
 import { malformed } from '../../http/Refusal.js'
@@ -6,13 +6,19 @@ import { doubtsAbout } from '../../timesheets/clockings.js'
 import { addClocking, ruleOn, takeBack } from '../../timesheets/corrections.js'
 import { readRecord } from '../../timesheets/readRecords.js'
 import { readPeople } from '../../timesheets/readTimesheets.js'
-import { timesShowing } from '../../timesheets/wallClock.js'
+import { dayAt, timesShowing } from '../../timesheets/wallClock.js'
 import { CORRECTIONS, DIRECTIONS } from '../../timesheets/words.js'
 import { nameOf } from '../employees/employees.js'
 import { found } from '../errors.js'
 import { dateTime } from '../format.js'
-import { field, FieldRefusal, formPage } from '../forms/index.js'
+import { field, FieldRefusal, formPage, readForm } from '../forms/index.js'
 import { readScope } from './scope.js'
+
+const PLACE = { direction: field.oneOf(Object.keys(DIRECTIONS)), tunnelId: field.id }
+
+// A link from an exception gives the time of the In or Out that lacks a partner, so that the form starts on the likely day.
+const SUGGESTED = { ...PLACE, partner: field.wholeNumber(0, Date.UTC(3000)) }
+const USUAL_SHIFT_MS = 8 * HOUR
 
 export const readPerson = async (db, { params }) => found((await readPeople(db, sql`id = ${params.employeeId}`))[0])
 
@@ -43,7 +49,7 @@ export async function correctionPages (app, { db }) {
       const person = await readPerson(db, request)
       const scope = await readScope(db, request, person.homeSiteId)
       const back = { href: `/console/timesheets/${person.id}?${scope.query}`, label: person.fullName }
-      return { person, scope, back, authorId: request.administrator.id, ...await load(db, request) }
+      return { person, scope, back, authorId: request.administrator.id, ...await load(db, request, scope) }
     },
 
     async save (tx, values, data) {
@@ -61,13 +67,16 @@ export async function correctionPages (app, { db }) {
   correctionPage('/add', {
     view: 'timesheets/add',
     fields: {
-      direction: field.oneOf(Object.keys(DIRECTIONS)),
-      tunnelId: field.id,
+      ...PLACE,
       day: field.day,
       time: timeOfDay,
       pass: field.optional(field.oneOf(['first', 'second']))
     },
-    load: (db, request) => ({ typed: request.query }),
+    load (db, request, { site }) {
+      const { direction, tunnelId, partner } = readForm(request, SUGGESTED).values
+      const likelyTime = partner + (direction === 'in' ? -USUAL_SHIFT_MS : USUAL_SHIFT_MS)
+      return { partner, typed: { direction, tunnelId, day: partner && dayAt(likelyTime, site.timeZone) } }
+    },
     async correct (tx, { direction, tunnelId, ...when }, { person, scope }, why) {
       if (!scope.tunnelName(tunnelId)) throw new FieldRefusal('tunnelId', `Choose a tunnel of ${scope.site.name}.`)
       const clocking = { employeeId: person.id, tunnelId, direction, at: toInstant(timeMeant(when, scope.site)) }

@@ -30,6 +30,15 @@ describe('correcting a timesheet', () => {
       .toMatch(/Shift, corrected 06:00 to 14:00 .* Added Out, 10 Mar 2025, 14:00 Lamp room book Ada Marsh/)
   })
 
+  it('offers the next day for the missing Out of a night shift', async () => {
+    await staff.punch(miner, 'in', '2025-06-02T22:00+02:00')
+    const { html } = await server.browser.get(`/console/timesheets/${miner.id}?to=2025-06-30`)
+
+    const form = await server.browser.get(/href="([^"]+)">Add Out/.exec(html)[1].replaceAll('&amp;', '&'))
+
+    expect(form.html).toMatch(/name="day"[^>]* value="2025-06-03"/)
+  })
+
   it('logs the correction', async () => {
     await add()
 

@@ -6,7 +6,7 @@ import { entriesOf } from '../../timesheets/timesheet.js'
 import * as words from '../../timesheets/words.js'
 import { pageAt } from '../paging.js'
 import { correctionPages, readPerson } from './correctionPages.js'
-import { readFilter, readScope } from './scope.js'
+import { readFilter } from './scope.js'
 
 const readCorrections = (db, scope, person) => db.rows(sql`
   select *, (select name from administrators where id = author_id) as author_name,
@@ -36,10 +36,12 @@ export async function timesheetRoutes (app, { db }) {
 
   app.get('/timesheets/:employeeId', async (request, reply) => {
     const person = await readPerson(db, request)
-    const scope = await readScope(db, request, person.homeSiteId)
-    const [sheet] = await readTimesheets(db, scope, [person])
-    const corrections = await readCorrections(db, scope, person)
-    return reply.viewAsync('timesheets/person', { scope, ...sheet, entries: entriesOf(sheet), corrections })
+    const { status, ...filter } = await readFilter(db, request, person.homeSiteId)
+    if (!filter.scope) return reply.code(status).viewAsync('timesheets/site', filter)
+
+    const [sheet] = await readTimesheets(db, filter.scope, [person])
+    const corrections = await readCorrections(db, filter.scope, person)
+    return reply.viewAsync('timesheets/person', { ...filter, ...sheet, entries: entriesOf(sheet), corrections })
   })
 
   app.register(correctionPages, { db })

@@ -1,7 +1,7 @@
 import { sql } from '../../database/index.js'
 import { malformed } from '../../http/Refusal.js'
 import { countDays, periodOf } from '../../timesheets/period.js'
-import { wallClock } from '../../timesheets/wallClock.js'
+import { dayAt } from '../../timesheets/wallClock.js'
 import { day } from '../format.js'
 import { field, readForm } from '../forms/index.js'
 import { readCrewNames } from '../sites/crews.js'
@@ -48,7 +48,7 @@ export async function readFilter (db, request, usualSiteId) {
 
   const site = sites.find(({ id }) => id === (asked.values.site ?? usualSiteId)) ?? sites[0]
   const crew = crews.find(({ id }) => id === asked.values.crew)
-  const to = asked.values.to ?? wallClock(Date.now(), site?.timeZone ?? 'UTC').slice(0, 10)
+  const to = asked.values.to ?? dayAt(Date.now(), site?.timeZone ?? 'UTC')
   const from = asked.values.from ?? `${to.slice(0, 8)}01`
 
   const errors = errorsIn(asked, { site, crew, from, to })

@@ -1,0 +1,2 @@
+th, td { vertical-align: middle }
+.row-actions .button { width: 100% }
