@@ -6,20 +6,20 @@ import { AditButton, AditFailure, AditScreen, AditText, AditTextInput } from '..
 import { Wordmark } from '../components/Wordmark'
 import { useForm } from '../hooks/useForm'
 
-export function ServerSetupScreen ({ navigation }) {
+export function ServerSetupScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const isFirstStart = route.name === 'ServerSetup'
 
   const { field, submit, isBusy, failure } = useForm({
     initialValues: { address: useSelector(selectServerUrl) ?? '' },
     check: ({ address }) => ({ address: !address.trim() && t('signIn.serverAddressMissing') }),
     async onSubmit ({ address }) {
       await dispatch(chooseServer(address))
-      navigation.popTo('SignIn')
+      if (!isFirstStart) navigation.popTo('SignIn')
     }
   })
 
-  const isFirstStart = !navigation.canGoBack()
   const footer = (
     <>
       <AditFailure error={failure} />

@@ -59,7 +59,7 @@ export function SignInScreen ({ navigation }) {
         detail={serverUrl}
         right={<AditIcon name='chevron-right' color='quiet' />}
         style={styles.server}
-        onPress={() => navigation.navigate('ServerSetup')}
+        onPress={() => navigation.navigate('ChangeServer')}
       />
     </AditScreen>
   )

@@ -38,7 +38,7 @@ export function SyncQueueScreen ({ navigation }) {
             <AditFailure error={error} />
           </View>
         }
-        ListEmptyComponent={<AditEmptyState icon='tray' title={t('sync.empty')} detail={t('sync.emptyDetail')} />}
+        ListEmptyComponent={<AditEmptyState icon='check-all' title={t('sync.empty')} detail={t('sync.emptyDetail')} />}
       />
       {postToDiscard && <DiscardDialog post={postToDiscard} onClose={() => setPostToDiscard(null)} />}
     </AditScreen>

@@ -32,9 +32,9 @@ export function Tile ({ screen, icon, title, detail, warning, selectCount = sele
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '45%', minHeight: 17 * SPACE, backgroundColor: colors.panel },
+  tile: { flexGrow: 1, flexBasis: '45%', backgroundColor: colors.panel },
   fullWidth: { flexBasis: '100%' },
-  main: { minHeight: 22 * SPACE, backgroundColor: colors.amber },
-  content: { flexDirection: 'column', alignItems: 'flex-start', justifyContent: 'space-between', padding: 1.5 * SPACE },
+  main: { backgroundColor: colors.amber },
+  content: { flexDirection: 'column', alignItems: 'flex-start', gap: 2 * SPACE, padding: 1.5 * SPACE },
   words: { alignSelf: 'stretch' }
 })
