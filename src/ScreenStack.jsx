@@ -15,12 +15,14 @@ import { FaceMarkOutScreen } from './screens/FaceMarkOutScreen'
 import { HandOverScreen } from './screens/HandOverScreen'
 import { HomeScreen } from './screens/HomeScreen'
 import { LeaveScreen } from './screens/LeaveScreen'
+import { PickEmployeeScreen } from './screens/PickEmployeeScreen'
 import { ServerSetupScreen } from './screens/ServerSetupScreen'
 import { SignInScreen } from './screens/SignInScreen'
 import { SyncQueueScreen } from './screens/SyncQueueScreen'
 import { UndergroundScreen } from './screens/UndergroundScreen'
 import { VisitorListScreen } from './screens/VisitorListScreen'
 import { VisitorSignInScreen } from './screens/VisitorSignInScreen'
+import { VisitScreen } from './screens/VisitScreen'
 import { selectAccount } from './store/session'
 import { selectServerUrl } from './store/sync'
 import { stackTheme } from './styles'
@@ -35,21 +37,23 @@ const guardAgainstCrash = ({ navigation, children }) => <CrashGuard navigation={
 /** Only the screens that the account may use exist, so losing a session or a role closes the others by itself. */
 export function ScreenStack () {
   const account = useSelector(selectAccount)
-  const firstSignedOut = useSelector(selectServerUrl) ? 'SignIn' : 'ServerSetup'
+  const hasServer = Boolean(useSelector(selectServerUrl))
 
   return (
     <NavigationContainer theme={stackTheme}>
-      <Navigator initialRouteName={account ? 'Home' : firstSignedOut} screenOptions={SCREEN_OPTIONS} screenLayout={guardAgainstCrash}>
-        {!account && (
+      <Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardAgainstCrash}>
+        {!hasServer && <Screen name='ServerSetup' component={ServerSetupScreen} />}
+        {hasServer && !account && (
           <>
             <Screen name='SignIn' component={SignInScreen} />
-            <Screen name='ServerSetup' component={ServerSetupScreen} />
+            <Screen name='ChangeServer' component={ServerSetupScreen} />
           </>
         )}
         {account && (
           <>
             <Screen name='Home' component={HomeScreen} />
             <Screen name='Leave' component={LeaveScreen} />
+            <Screen name='PickEmployee' component={PickEmployeeScreen} />
             <Screen name='SyncQueue' component={SyncQueueScreen} />
             <Screen name='Account' component={AccountScreen} />
             <Screen name='ChangePassword' component={ChangePasswordScreen} />
@@ -71,6 +75,7 @@ export function ScreenStack () {
           <>
             <Screen name='VisitorList' component={VisitorListScreen} />
             <Screen name='VisitorSignIn' component={VisitorSignInScreen} />
+            <Screen name='Visit' component={VisitScreen} />
           </>
         )}
       </Navigator>

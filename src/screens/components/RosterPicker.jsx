@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
-import { useDeferredValue, useMemo, useRef, useState } from 'react'
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -8,6 +8,9 @@ import { createNameSearch } from '../../tools/nameSearch'
 import { AditEmptyState, AditList, AditSearchInput } from '../../ui'
 import { EmployeeRow } from './EmployeeRow'
 
+// The list lays out every row that it is given, seen or not, so it is given a page at a time.
+const PAGE_SIZE = 100
+
 // Indexing the whole company takes a moment, so it is done once for each list and not each time the picker opens.
 const searchOf = weakMapMemoize((employees) => createNameSearch(employees, ({ fullName, number }) => `${fullName} ${number}`))
 
@@ -15,27 +18,37 @@ const searchOf = weakMapMemoize((employees) => createNameSearch(employees, ({ fu
  * A search over `employees`, which are listed in the order given. It fills an AditScreen that does not scroll.
  * `Status` is an optional component that is shown in each row and given its `employee`. `header` tops the list.
  */
-export function RosterPicker ({ employees, onPick, Status, header }) {
+export function RosterPicker ({ employees, onPick, Status, header, autoFocus }) {
   const { t } = useTranslation()
   const list = useRef(null)
   const [query, setQuery] = useState('')
+  const [shownCount, setShownCount] = useState(PAGE_SIZE)
   const settledQuery = useDeferredValue(query)
   const found = useMemo(() => settledQuery ? searchOf(employees)(settledQuery) : employees, [employees, settledQuery])
+  const shown = useMemo(() => found.slice(0, shownCount), [found, shownCount])
   const whyEmpty = employees.length > 0 ? 'nobodyFound' : 'empty'
+
+  // Once the picker is drawn, so that neither opening it nor the first letter waits for the index.
+  useEffect(() => {
+    const timer = setTimeout(() => searchOf(employees))
+    return () => clearTimeout(timer)
+  }, [employees])
 
   function search (text) {
     setQuery(text)
+    setShownCount(PAGE_SIZE)
     list.current?.scrollToOffset({ offset: 0, animated: false })
   }
 
   return (
     <>
       <View style={styles.search}>
-        <AditSearchInput label={t('common.roster.search')} value={query} onChangeText={search} />
+        <AditSearchInput label={t('common.roster.search')} autoFocus={autoFocus} value={query} onChangeText={search} />
       </View>
       <AditList
         ref={list}
-        data={found}
+        data={shown}
+        onEndReached={() => setShownCount(shown.length + PAGE_SIZE)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <EmployeeRow employee={item} onPress={() => onPick(item)}>{Status && <Status employee={item} />}</EmployeeRow>

@@ -1,1 +1,4 @@
+export * from './actions/dismissRefusal'
+export * from './actions/fileLeave'
+export * from './draftLeave'
 export * from './selectors'

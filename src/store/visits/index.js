@@ -1,1 +1,5 @@
+export * from './actions/keepGate'
+export * from './departure'
+export * from './drafts'
 export * from './selectors'
+export * from './signature'

@@ -1,17 +1,52 @@
 import { isOverstayed, seesVisits } from '@adit/rules'
 import { createSelector } from '@reduxjs/toolkit'
 
-import { selectRecords } from '../records'
+import { selectPreferences } from '../preferences'
+import { selectRecord, selectRecords } from '../records'
+import { selectStanding } from '../roll'
+import { selectEmployeesByName, selectOwnSites, selectSiteTunnels } from '../roster'
 import { selectAccount } from '../session/sessionSlice'
 import { selectCurrentTime } from '../time'
 
-/** Everyone at the account's sites who has not been signed out, the first due to leave first. */
+export const selectVisit = (state, id) => selectRecord(state, 'visits', id)
+
+/** Everyone at the account's sites who has not been signed out, overstayed or not. The latest to arrive is first. */
 export const selectVisitsOnSite = createSelector(
   [(state) => selectRecords(state, 'visits'), selectAccount],
   (visits, account) => visits
     .filter((visit) => !visit.outAt && account?.siteIds.includes(visit.siteId) && seesVisits(account))
-    .sort((a, b) => Date.parse(a.expectedOutAt) - Date.parse(b.expectedOutAt))
+    .sort((a, b) => Date.parse(b.inAt) - Date.parse(a.inAt))
 )
 
-export const selectOverstayedCount = (state) =>
-  selectVisitsOnSite(state).filter((visit) => isOverstayed(visit, selectCurrentTime(state))).length
+/** The longest overdue is first. It is a new list each time, so a component selects it with `shallowEqual`. */
+export const selectOverstayedVisits = (state) => selectVisitsOnSite(state)
+  .filter((visit) => isOverstayed(visit, selectCurrentTime(state)))
+  .sort((a, b) => Date.parse(a.expectedOutAt) - Date.parse(b.expectedOutAt))
+
+export const selectOverstayedCount = (state) => selectOverstayedVisits(state).length
+
+export const selectOpenVisitOf = (state, employeeId) =>
+  selectVisitsOnSite(state).find((visit) => visit.kind === 'employee' && visit.employeeId === employeeId)
+
+/** The tunnel on whose roll this handset has the visitor, if any. */
+export const selectTunnelOfVisitor = (state, visitId) =>
+  selectSiteTunnels(state).find((tunnel) => selectStanding(state, tunnel.id, visitId).list)
+
+/** The officer's only site, or the one at which this handset last signed someone in. */
+export function selectGateSiteId (state) {
+  const sites = selectOwnSites(state)
+  return sites.find(({ id }) => sites.length === 1 || id === selectPreferences(state).gateSiteId)?.id
+}
+
+const selectLocalsAndOthers = createSelector([selectEmployeesByName, selectOwnSites], (employees, sites) => {
+  const siteIds = new Set(sites.map(({ id }) => id))
+  const [locals, others] = [[], []]
+  for (const employee of employees) if (employee.active) (siteIds.has(employee.homeSiteId) ? locals : others).push(employee)
+  return { locals, others }
+})
+
+/** The company's active employees, those of other mines first. */
+export const selectPossibleVisitors = createSelector([selectLocalsAndOthers], ({ locals, others }) => others.concat(locals))
+
+/** The same people, those of the account's sites first. */
+export const selectPossibleHosts = createSelector([selectLocalsAndOthers], ({ locals, others }) => locals.concat(others))

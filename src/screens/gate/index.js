@@ -1,0 +1,4 @@
+export * from './DepartureField'
+export * from './SignOutDialog'
+export * from './StayStatus'
+export * from './useCurrentMinute'
