@@ -18,7 +18,8 @@ const CREWS = {
   haulage: { name: 'Haulage', size: 24 },
   support: { name: 'Rock support', size: 22, isContractor: true },
   workshop: { name: 'Workshop', size: 28, member: '4002' },
-  decline: { name: 'Decline', size: 18, leader: '5001', siteId: SOUTH_DECLINE.id }
+  decline: { name: 'Decline', size: 18, leader: '5001', siteId: SOUTH_DECLINE.id },
+  geology: { name: 'Geology', size: 4, siteId: SOUTH_DECLINE.id }
 }
 
 const FIRST_CREW_NUMBER = 60001

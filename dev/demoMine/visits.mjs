@@ -18,7 +18,7 @@ const EARLIER_VISITORS = [
 ]
 
 // Hours from now.
-const stayingNow = ({ crews: { decline: { people: [colleague] } } }) => [
+const stayingNow = ({ crews: { geology: { people: [colleague] } } }) => [
   { visitor: external('Marius Steyn', 'Steyn Pump Repairs', 'CX 93 MV GP'), from: -4.75, until: -0.75 },
   { visitor: external('Priya Govender', 'Strata Rock Engineering', 'LB 26 TF GP'), from: -2.2, until: 5.8 },
   { visitor: external('Tendai Chikore', 'Winder & Hoist Services'), from: -0.6, until: 3.4 },

@@ -4,6 +4,7 @@
 const RELOAD_GRACE_MS = 1500
 
 export const handsetNumber = () => Number(new URLSearchParams(location.search).get('handset'))
+export const handsetName = () => `Handset ${handsetNumber()}`
 
 /** Whether this tab got the number. It then holds it until it is closed. */
 const hold = (number, options) => new Promise((resolve) => {

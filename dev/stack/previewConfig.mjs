@@ -36,7 +36,11 @@ export const previewConfig = ({ serverAddress, certificate, port }) => ({
     'import.meta.env.SERVER_PROXY_PATH': JSON.stringify(SERVER_PROXY_PATH)
   },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
-  optimizeDeps: { rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions: EXTENSIONS } } },
+  optimizeDeps: {
+    // A library that Vite meets only later makes it reload the page.
+    entries: ['*.html', 'preview/__fixtures__/rig.jsx'],
+    rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions: EXTENSIONS } }
+  },
   server: { host: LOOPBACK, port, strictPort: true, proxy: { [`${SERVER_PROXY_PATH}/`]: proxyTo(serverAddress, certificate) } },
   preview: { port },
   build: {

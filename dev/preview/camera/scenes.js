@@ -3,6 +3,8 @@
 
 // A picture is held a little back, so that a view which crops the frame still shows all of it.
 const HELD_UP_SHARE = 0.8
+// jsQR misses a dense code at one size and reads it at the next, so the hand that holds it is not quite steady.
+const UNSTEADINESS = 0.03
 
 export const EMPTY_SCENE = { draw: () => [] }
 
@@ -21,7 +23,8 @@ function drawCentred (context, source, { width, height }, chooseScale) {
 }
 
 export function holdUp (context, image) {
-  drawCentred(context, image, image, (...scales) => Math.min(...scales) * HELD_UP_SHARE)
+  const share = HELD_UP_SHARE + UNSTEADINESS * Math.sin(performance.now() / 1000)
+  drawCentred(context, image, image, (...scales) => Math.min(...scales) * share)
 }
 
 export async function openPicture (url) {

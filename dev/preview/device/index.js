@@ -1,5 +1,5 @@
 import { controls } from '../controls'
-import { handsetNumber } from '../handset'
+import { handsetName } from '../handset'
 import { CodeScanner } from './CodeScanner'
 import { DateTimePicker } from './DateTimePicker'
 import { FaceCamera } from './FaceCamera'
@@ -10,14 +10,12 @@ import { haptics, screen } from './signals'
 import { SignaturePad } from './SignaturePad'
 import { createKeychain, createStorage } from './storage'
 
-export function createBrowserDevice () {
-  const name = `Handset ${handsetNumber()}`
-
+export function createBrowserDevice (name = handsetName()) {
   return {
     name,
     clock: { now: () => Date.now() },
-    storage: createStorage(`${name} storage`),
-    keychain: createKeychain(`${name} keychain`),
+    storage: createStorage(name),
+    keychain: createKeychain(name),
     crypto: { getRandomValues: (array) => crypto.getRandomValues(array), subtle: crypto.subtle },
     network,
     location,

@@ -1,6 +1,6 @@
 // A browser neither vibrates nor sleeps, so the page around the phone shows what the app asked for.
 
-const tellPage = (signal) => window.parent.postMessage(signal)
+const tellPage = (detail) => window.parent.dispatchEvent(new CustomEvent('signal', { detail }))
 
 export const haptics = {
   saved: () => tellPage({ vibration: 'saved' }),

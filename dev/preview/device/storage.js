@@ -1,15 +1,17 @@
 const STORE = 'entries'
 
-const openDatabase = (name) => new Promise((resolve, reject) => {
-  const request = indexedDB.open(name)
-  request.onupgradeneeded = () => request.result.createObjectStore(STORE)
+const databasesOf = (handsetName) => ({ storage: `${handsetName} storage`, keychain: `${handsetName} keychain` })
+
+const resultOf = (request) => new Promise((resolve, reject) => {
   request.onsuccess = () => resolve(request.result)
   request.onerror = () => reject(request.error)
 })
 
 /** Each call is one IndexedDB transaction, and answers once all of it is stored. */
-export function createStorage (name) {
-  const opening = openDatabase(name)
+function openEntries (database) {
+  const openRequest = indexedDB.open(database)
+  openRequest.onupgradeneeded = () => openRequest.result.createObjectStore(STORE)
+  const opening = resultOf(openRequest)
 
   async function transact (mode, makeRequests) {
     const transaction = (await opening).transaction(STORE, mode)
@@ -36,10 +38,16 @@ export function createStorage (name) {
   }
 }
 
-export function createKeychain (name) {
-  const storage = createStorage(name)
+export const createStorage = (handsetName) => openEntries(databasesOf(handsetName).storage)
+
+export function createKeychain (handsetName) {
+  const entries = openEntries(databasesOf(handsetName).keychain)
   return {
-    read: async () => (await storage.readAll()).secret ?? null,
-    write: (secret) => storage.write({ secret })
+    read: async () => (await entries.readAll()).secret ?? null,
+    write: (secret) => entries.write({ secret })
   }
 }
+
+/** Waits for as long as the app that uses them is running. */
+export const eraseStorageAndKeychain = (handsetName) =>
+  Promise.all(Object.values(databasesOf(handsetName)).map((database) => resultOf(indexedDB.deleteDatabase(database))))

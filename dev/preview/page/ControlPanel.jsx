@@ -1,6 +1,7 @@
 import { PORTRAITS } from '../camera/portraits'
 import { controls, useControl } from '../controls'
 import { Choice } from './Choice'
+import { EraseButton } from './EraseButton'
 import { PictureChooser } from './PictureChooser'
 import { Signals } from './Signals'
 
@@ -47,6 +48,9 @@ export function ControlPanel () {
       </section>
       <section>
         <Signals />
+      </section>
+      <section>
+        <EraseButton />
       </section>
     </div>
   )

@@ -1,5 +1,5 @@
 import iconUrl from '../../../assets/icon.svg'
-import { handsetNumber } from '../handset'
+import { handsetName } from '../handset'
 import { ControlPanel } from './ControlPanel'
 import { Logins } from './Logins'
 import { Phone } from './Phone'
@@ -7,13 +7,13 @@ import { Phone } from './Phone'
 export function PreviewPage () {
   return (
     <main>
-      <title>{`Handset ${handsetNumber()} · Adit preview`}</title>
+      <title>{`${handsetName()} · Adit preview`}</title>
       <link rel='icon' href={iconUrl} />
       <div>
         <header>
           <img src={iconUrl} alt='' />
           <div>
-            <h1>Adit · Handset {handsetNumber()}</h1>
+            <h1>Adit · {handsetName()}</h1>
             <a href='/' target='_blank' rel='noreferrer'>Open another handset</a>
           </div>
         </header>

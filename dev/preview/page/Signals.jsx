@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react'
+import { flushSync } from 'react-dom'
 
 /** The latest vibrations, and whether the app keeps the screen awake. */
 export function Signals () {
@@ -6,13 +7,13 @@ export function Signals () {
   const [isKeptAwake, setIsKeptAwake] = useState(false)
 
   useEffect(() => {
-    function hear ({ origin, data }) {
-      if (origin !== location.origin) return
-      if (data.vibration) setVibrations((earlier) => [...earlier, data.vibration])
-      setIsKeptAwake((before) => data.isKeptAwake ?? before)
-    }
-    window.addEventListener('message', hear)
-    return () => window.removeEventListener('message', hear)
+    // Shown at once, so that this line is never behind the phone's screen.
+    const hear = ({ detail }) => flushSync(() => {
+      if (detail.vibration) setVibrations((earlier) => [...earlier, detail.vibration])
+      else setIsKeptAwake(detail.isKeptAwake)
+    })
+    window.addEventListener('signal', hear)
+    return () => window.removeEventListener('signal', hear)
   }, [])
 
   return (

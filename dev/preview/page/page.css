@@ -16,16 +16,18 @@ main {
   padding: 20px 24px;
 }
 
-/* In a narrow window, as for two handsets side by side, the logins go beneath. */
+/* In a narrow window, as for two handsets side by side, the logins go under the controls. */
 @media (width < 1060px) {
   main { grid-template-columns: auto minmax(280px, 524px); }
   main > div:first-of-type { order: 1; }
+  .phone { grid-row: span 2; }
 }
 
 header { display: flex; gap: 12px; align-items: center; padding-bottom: 16px; }
 header img { width: 48px; border: 1px solid var(--line); border-radius: 10px; }
 
 section { display: grid; gap: 6px; padding: 14px 0; border-top: 1px solid var(--line); }
+section > button { justify-self: start; }
 section:first-child { padding-top: 0; border-top: 0; }
 
 dl div { display: flex; gap: 12px; padding: 3px 0; }
@@ -87,6 +89,7 @@ button:hover, .options label:hover { border-color: var(--quiet); }
   place-content: center;
   justify-items: center;
   padding: 32px;
-  background: #000D;
+  background: var(--panel);
+  font-size: 16px;
   text-align: center;
 }

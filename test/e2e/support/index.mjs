@@ -1,2 +1,2 @@
 export { openHandset } from './handset.mjs'
-export { newBrowserContext, startStack } from './stack.mjs'
+export { startStack } from './stack.mjs'
