@@ -8,7 +8,7 @@ export const IMPORT_LIMITS = {
   xmlPieceBytes: 2 * MB,
   nesting: 32,
   sheets: 100,
-  rows: 50_000,
+  rows: 30_000,
   columns: 100,
   workbookTexts: 1_000_000,
   outlines: 100,

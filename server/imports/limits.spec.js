@@ -22,16 +22,17 @@ const bloatedKmz = () => zipOf({ 'doc.kml': Buffer.alloc(60 * MB, ' ') })
 
 const PAST_A_LIMIT = {
   'a roster of over 10 MB': [ROSTER, () => Buffer.alloc(10 * MB + 1, 'a'), 'limit of 10 MB'],
-  'a CSV file with too many rows': [ROSTER, () => fileOf(HEADER, filling('1,a,b,c\n', 9)), 'limit of 50,000 rows'],
+  'a CSV file with too many rows': [ROSTER, () => fileOf(HEADER, filling('1,a,b,c\n', 9)), 'limit of 30,000 rows'],
   'a CSV row of millions of cells': [ROSTER, () => fileOf(HEADER, filling('a,', 9)), 'limit of 100 columns'],
   'sheets that have too many rows between them':
-    [ROSTER, () => workbookOf(...times(2, () => ({ xml: '<row><c><v>1</v></c></row>'.repeat(25_001) }))), 'limit of 50,000 rows'],
+    [ROSTER, () => workbookOf(...times(2, () => ({ xml: '<row><c><v>1</v></c></row>'.repeat(15_001) }))), 'limit of 30,000 rows'],
   'a sheet with a value in its last cell':
     [ROSTER, () => workbookOf({ xml: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }), 'limit of 100 columns'],
   'too many sheets': [ROSTER, () => workbookOf(...times(101, () => ({ rows: [] }))), 'limit of 100 sheets'],
   'a workbook that unpacks too far': [ROSTER, bloatedWorkbook, 'unpacks to more than the limit of 50 MB'],
   'a workbook that lies about how far': [ROSTER, () => understated(bloatedWorkbook()), 'unpacks to more than the limit of 50 MB'],
   'a workbook with an endless tag': [ROSTER, () => workbookOf({ xml: `<row ${filling(' ', 40)}/>` }), 'limit of 2 MB'],
+  'a cell of 9 MB': [ROSTER, () => fileOf(HEADER, `1,${filling('a ', 9)},North`), 'Full name is far too long'],
   'KML of over 2 MB': [FENCE, () => fileOf(`<kml>${filling('<a/>', 2)}</kml>`), 'limit of 2 MB'],
   'a KMZ that unpacks too far': [FENCE, bloatedKmz, 'unpacks to more than the limit of 2 MB'],
   'a KMZ that lies about how far': [FENCE, () => understated(bloatedKmz()), 'unpacks to more than the limit of 2 MB'],
@@ -39,20 +40,22 @@ const PAST_A_LIMIT = {
   'deeply nested GeoJSON':
     [FENCE, () => fileOf('{"type":"GeometryCollection","geometries":['.repeat(40_000), ']}'.repeat(40_000)), 'limit of 32 levels'],
   'too many outlines': [FENCE, () => kmlOf(times(101, () => kmlPolygon(SQUARE))), 'limit of 100 outlines'],
+  'a KMZ of thousands of files':
+    [FENCE, () => zipOf(Object.fromEntries(times(5000, (index) => [`${index}.kml`, '<kml/>']))), 'limit of 100 outlines'],
   'a polygon with too many corners': [FENCE, () => kmlOf({ Lease: kmlPolygon(circleOf(1001)) }), 'limit of 1,000 corners'],
   'a list of too many corners': [FENCE, () => cornersOf(circleOf(40_000)), 'limit of 1,000 corners']
 }
 
 const AT_THE_LIMITS = {
-  'a CSV file of 50,000 rows and 100 columns': [
+  'a CSV file of 30,000 rows and 100 columns': [
     ROSTER,
-    () => csvOf([HEADER, ...people(49_999, 'Dube')].map((cells) => [...cells, `${'no,'.repeat(32)}${','.repeat(63)}x`])),
-    '49,999 added'
+    () => csvOf([HEADER, ...people(29_999, 'Dube')].map((cells) => [...cells, `${'no,'.repeat(32)}${','.repeat(63)}x`])),
+    '29,999 added'
   ],
-  'a workbook of 50,000 rows that unpacks to nearly 50 MB': [
+  'a workbook of 30,000 rows that unpacks to nearly 50 MB': [
     ROSTER,
-    () => workbookOf({ rows: [HEADER, ...people(49_999, 'Dube').map((cells, row) => [...cells, ...times(17, () => 1000 + row % 7)])] }),
-    '49,999 added'
+    () => workbookOf({ rows: [HEADER, ...people(29_999, 'Dube').map((cells, row) => [...cells, ...times(22, () => ({ type: 'str', xml: `<v>Line ${row % 7} of an address in Rustenburg</v>` }))])] }),
+    '29,999 added'
   ],
   'a geofence of 1,000 corners': [FENCE, () => cornersOf(circleOf(1000)), '1,000 corners']
 }
@@ -72,7 +75,7 @@ describe('under a memory cap of 512 MB, an import', () => {
   after(() => shared.drop())
 
   for (const [what, [command, makeFile, message]] of Object.entries(PAST_A_LIMIT)) {
-    it(`refuses ${what}, and names the limit`, async () => {
+    it(`refuses ${what}, and says why`, async () => {
       expect(await run(shared.url, command, makeFile)).toMatchObject({ status: 1, errors: expect.stringContaining(message) })
     })
   }

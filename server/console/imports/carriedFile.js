@@ -1,3 +1,5 @@
+import { gunzipSync, gzipSync } from 'node:zlib'
+
 import { malformed } from '../../http/Refusal.js'
 import { IMPORT_LIMITS } from '../../imports/index.js'
 
@@ -6,10 +8,13 @@ import { IMPORT_LIMITS } from '../../imports/index.js'
 export const UPLOADS_A_FILE = { bodyLimit: IMPORT_LIMITS.fileBytes }
 export const CARRIES_A_FILE = { bodyLimit: 1.5 * IMPORT_LIMITS.fileBytes }
 
-export const toCarry = (bytes) => bytes.toString('base64url')
+export const toCarry = (bytes) => gzipSync(bytes, { level: 1 }).toString('base64url')
 
 /** A form field. */
 export function carriedFile (sent) {
-  if (typeof sent !== 'string') throw malformed('Choose the file again.')
-  return Buffer.from(sent, 'base64url')
+  try {
+    return gunzipSync(Buffer.from(sent, 'base64url'), { maxOutputLength: IMPORT_LIMITS.fileBytes })
+  } catch {
+    throw malformed('Choose the file again.')
+  }
 }

@@ -4,8 +4,10 @@
 .outline path { fill: none; stroke: var(--quiet); stroke-width: 1.5 }
 .outline :is(polygon, path) { vector-effect: non-scaling-stroke }
 .outline text { fill: var(--quiet); font: 700 12px var(--condensed); text-anchor: middle; dominant-baseline: central }
+.outline text { stroke: var(--ground); stroke-width: 4; stroke-linejoin: round; paint-order: stroke }
 .outline-facts { grid-template-columns: repeat(auto-fit, minmax(190px, 1fr)) }
 .corners { max-height: 320px; padding: 14px var(--inset) 14px 3.75em; overflow-y: auto; font-variant-numeric: tabular-nums; line-height: 1.8 }
+.corners li { padding-left: 12px }
 .corners ::marker { color: var(--quiet) }
 
 .points { display: grid; gap: 8px; padding-left: calc(var(--inset) + 18px); overflow-wrap: anywhere }
@@ -13,9 +15,9 @@
 .listing .narrow { width: 10em }
 .listing .name { width: 32% }
 .listing td.lines { white-space: pre-line }
-.crews { grid-template-columns: repeat(auto-fill, minmax(min(100%, 260px), 1fr)); column-gap: 28px }
+.crews { grid-template-columns: repeat(auto-fill, minmax(min(100%, 260px), 1fr)); column-gap: 28px; max-height: 320px; overflow-y: auto }
 .guide th { white-space: nowrap }
 
 @media print {
-  .corners { max-height: none }
+  .corners, .crews { max-height: none }
 }

@@ -1,13 +1,10 @@
 import { fencePolygon, LIMITS } from '@adit/rules'
 import { kinks } from '@turf/kinks'
 
-import { count } from '../../console/format.js'
+import { tooManyCorners } from '../files/pastLimits.js'
 import { IMPORT_LIMITS } from '../limits.js'
-import { tooLarge, unreadable } from '../wording.js'
+import { unreadable } from '../wording.js'
 import { areaOf, boxAround, isOnEarth, lengthInWords, placeInWords } from './measure.js'
-
-export const tooManyCorners = () =>
-  tooLarge(`The outline has more than the limit of ${count(LIMITS.fenceCorners)} corners. Simplify it, and export it again.`)
 
 export const notDegrees = (corner) => unreadable(`One corner is ${corner}: these are not degrees. ` +
   'Latitude goes up to 90, and longitude up to 180. Convert a grid such as UTM, Lo or the mine\'s own to WGS 84 first.')

@@ -1,8 +1,9 @@
 import { LIMITS } from '@adit/rules'
 
 import { plural } from '../../console/format.js'
+import { tooManyOutlines } from '../files/pastLimits.js'
 import { IMPORT_LIMITS } from '../limits.js'
-import { quoted, tooLarge, unreadable } from '../wording.js'
+import { quoted, unreadable } from '../wording.js'
 import { isOnEarth, lengthInWords, metresBetween, sizeInWords } from './measure.js'
 import { Question } from './Question.js'
 
@@ -58,9 +59,7 @@ function choiceOf ({ name, corners: read, doubt }, index) {
 export function chooseOutline (shapes, answer) {
   const outlines = [closedShapes, openLines, joinedPoints].reduce((found, find) => found.length > 0 ? found : find(shapes), [])
   if (outlines.length === 0) throw unreadable('The file holds no polygon and no closed line. Draw the geofence as a polygon.')
-  if (outlines.length > IMPORT_LIMITS.outlines) {
-    throw tooLarge(`The file has more than the limit of ${IMPORT_LIMITS.outlines} outlines. Export the geofence alone.`)
-  }
+  if (outlines.length > IMPORT_LIMITS.outlines) throw tooManyOutlines()
 
   const isPlain = outlines.length === 1 && !outlines[0].doubt
   const chosen = answer ? outlines[Number(answer) - 1] : isPlain && outlines[0]

@@ -1,10 +1,11 @@
 import { Readable } from 'node:stream'
 import { LIMITS } from '@adit/rules'
 
+import { tooManyCorners } from '../files/pastLimits.js'
 import { firstLines, readCsv, SEPARATORS } from '../files/readCsv.js'
 import { listed, quoted, unreadable } from '../wording.js'
 import { anglesIn, hasUnclearSign } from './anglesIn.js'
-import { notDegrees, tooManyCorners } from './checkOutline.js'
+import { notDegrees } from './checkOutline.js'
 
 const MOST_LINES = 3 * LIMITS.fenceCorners
 const LONGEST_LINE = 1000

@@ -16,17 +16,17 @@ function cornerAt (position) {
   throw unreadable('The file has a corner that is not two numbers. GeoJSON has [longitude, latitude]: [27.4, -26.2].')
 }
 
-const point = (position) => [{ kind: 'point', corners: [cornerAt(position)] }]
+const points = (positions) => [{ kind: 'point', corners: listAt(positions).map(cornerAt) }]
 const line = (positions) => [{ kind: 'line', corners: listAt(positions).map(cornerAt) }]
 const polygon = (rings) =>
   listAt(rings).map((ring, index) => ({ kind: index === 0 ? 'outline' : 'hole', corners: listAt(ring).map(cornerAt) }))
 const many = (read) => (list) => listAt(list).flatMap(read)
 
 const GEOMETRIES = new Map(Object.entries({
-  Point: point,
+  Point: (position) => points([position]),
   LineString: line,
   Polygon: polygon,
-  MultiPoint: many(point),
+  MultiPoint: points,
   MultiLineString: many(line),
   MultiPolygon: many(polygon)
 }))
@@ -40,7 +40,7 @@ function shapesIn (node, name, depth) {
   if (node?.type === 'FeatureCollection') return within(node.features)
   if (node?.type === 'GeometryCollection') return within(node.geometries)
   if (node?.type === 'Feature') return node.geometry ? within([node.geometry]) : []
-  if (GEOMETRIES.has(node?.type)) return GEOMETRIES.get(node.type)(node.coordinates).map((shape) => ({ ...shape, name }))
+  if (GEOMETRIES.has(node?.type)) return GEOMETRIES.get(node.type)(node.coordinates).map((shape) => Object.assign(shape, { name }))
 
   const cause = typeof node?.type === 'string' ? `it has the unknown type ${quoted(node.type)}` : 'a "type" is missing'
   throw unreadable(`The file is JSON, but not GeoJSON: ${cause}. Export the outline as GeoJSON or KML.`)

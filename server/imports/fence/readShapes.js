@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers'
 
 import { isArchive, openArchive } from '../files/archive.js'
 import { checkFileSize, textOf } from '../files/bytes.js'
+import { tooManyOutlines } from '../files/pastLimits.js'
 import { IMPORT_LIMITS } from '../limits.js'
 import { unreadable } from '../wording.js'
 import { readCorners } from './readCorners.js'
@@ -19,6 +20,7 @@ async function readKmz (bytes) {
   if (paths.length === 0) {
     throw unreadable('The file holds no KML. Export a shapefile as KML or GeoJSON, and save a workbook of corners as CSV.')
   }
+  if (paths.length > IMPORT_LIMITS.outlines) throw tooManyOutlines()
 
   const documents = []
   for (const path of paths) documents.push(await readKml(fenceText(await buffer(archive.read(path)))))

@@ -4,8 +4,12 @@ import { columnsOf, fieldsMissingFrom, HEADER_WITHIN_ROWS, REQUIRED_FIELDS, titl
 import { personIn, tidied } from './personIn.js'
 import { readSheets } from './readSheets.js'
 
+const LONGEST_CELL = 500
 const TOTAL = /^((grand |sub-? ?)?totals?|sum|(head ?|row |record )?count)\b|\btotal:?$|^\(?\d+ (rows?|records?|employees|people)\b/i
 const FOOTNOTE = /^(# |\*|(notes?|source) ?:|page \d|end of |(report )?(generated|printed|exported|prepared)\b)/i
+
+// One text of a megabyte can stand in every cell of a workbook, and tidying each would take hours.
+const unlessEndless = (cell) => cell.length > LONGEST_CELL ? { fault: 'is far too long' } : cell
 
 const isFilled = (cell) => Boolean(cell?.fault ?? (cell && tidied(cell)))
 const isTitle = (cell) => typeof cell === 'string' && isFilled(cell)
@@ -50,7 +54,8 @@ async function readSheet ({ name, isHidden, rows }) {
   const sheet = { name, isHidden, header: NO_HEADER, columns: null, entries: [], footers: [] }
   let rowsTried = 0
 
-  for await (const row of rows) {
+  for await (const { number, cells } of rows) {
+    const row = { number, cells: cells.map(unlessEndless) }
     if (sheet.columns) {
       addRow(sheet, row)
     } else if (rowsTried++ < HEADER_WITHIN_ROWS) {

@@ -2,8 +2,10 @@ import { walkXml } from '../files/walkXml.js'
 
 const isBuiltInDate = (id) => (id >= 14 && id <= 22) || (id >= 45 && id <= 47)
 
-// Excel's own limit.
+// Excel's own limits.
+const MOST_STYLES = 65_490
 const LONGEST_FORMAT = 255
+
 const LITERAL_OR_ZERO = /"([^"]*)"|\\(.)|0/g
 
 /** The number format of each cell style, by the style's index. */
@@ -12,6 +14,7 @@ export async function readNumberFormats (chunks) {
   const formats = []
   await walkXml(chunks, {
     open (tag, attribute, parentTag) {
+      if (formats.length > MOST_STYLES || customFormats.size > MOST_STYLES) return
       const id = Number(attribute('numFmtId'))
       if (parentTag === 'numFmts') customFormats.set(id, attribute('formatCode')?.slice(0, LONGEST_FORMAT))
       if (parentTag === 'cellXfs') formats.push(customFormats.get(id) ?? (isBuiltInDate(id) ? 'yyyy-mm-dd' : 'General'))

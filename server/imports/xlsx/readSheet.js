@@ -3,7 +3,7 @@ import { tooManyColumns, tooManyRows } from '../files/pastLimits.js'
 import { walkXml } from '../files/walkXml.js'
 import { IMPORT_LIMITS } from '../limits.js'
 import { shownNumber } from './numberFormats.js'
-import { typedText } from './typedText.js'
+import { withPiece } from './cellText.js'
 
 const NEVER_CALCULATED = { fault: 'is a formula with no result. Open the workbook in a spreadsheet and save it again' }
 
@@ -67,7 +67,7 @@ export async function readSheet (chunks, workbook) {
     },
 
     close (tag, text, parentTag) {
-      cell.stored += tag === 'v' ? text : typedText(tag, text, parentTag)
+      cell.stored = tag === 'v' ? text : withPiece(cell.stored, tag, text, parentTag)
       if (tag === 'f') cell.isFormula = true
       const value = tag === 'c' && valueOf(cell, workbook)
       if (value) keep(value)

@@ -7,7 +7,7 @@ import { IMPORT_LIMITS } from '../limits.js'
 import { tooLarge, unreadable } from '../wording.js'
 import { readNumberFormats } from './numberFormats.js'
 import { readSheet } from './readSheet.js'
-import { typedText } from './typedText.js'
+import { withPiece } from './cellText.js'
 
 // read-excel-file would be shorter, but it reads a number shown as 00417 as 417, which is another employee, and #N/A
 // as a blank. It also pads a sheet out to its furthest cell, so that one stray cell exhausts the memory.
@@ -44,7 +44,7 @@ async function readSharedTexts (chunks) {
   let pieces = ''
   await walkXml(chunks, {
     close (tag, text, parentTag) {
-      pieces += typedText(tag, text, parentTag)
+      pieces = withPiece(pieces, tag, text, parentTag)
       if (tag !== 'si') return
       if (texts.length === IMPORT_LIMITS.workbookTexts) {
         throw tooLarge(`The workbook has more than the limit of ${count(IMPORT_LIMITS.workbookTexts)} different texts.`)
