@@ -50,9 +50,9 @@ function pair (counted) {
 
   for (const clocking of counted) {
     if (clocking.direction === 'in') {
-      // An In at another tunnel is a move. A second In at the same tunnel shows that an Out is missing.
-      const isMove = openIns.every((entry) => entry.tunnelId !== clocking.tunnelId)
-      openIns = isMove ? [...openIns, clocking] : [clocking]
+      // An In at another tunnel is a move. A second In at the same tunnel shows that the first has no Out.
+      const unanswered = openIns.findIndex((entry) => entry.tunnelId === clocking.tunnelId)
+      openIns = [...openIns.slice(unanswered + 1), clocking]
       justEnded = null
       continue
     }

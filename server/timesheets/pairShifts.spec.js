@@ -115,6 +115,12 @@ describe('moving between tunnels', () => {
     expect(outcomeOf(records)).toEqual({ hours: [8], problems: ['noOut'] })
   })
 
+  it('gives up only the first In of someone who comes back to a tunnel with no Out', () => {
+    const records = [punchIn('06:00'), punchIn('08:00', B), punchIn('10:00'), punchOut('14:00')]
+
+    expect(outcomeOf(records)).toEqual({ hours: [6], problems: ['noOut', 'moved'] })
+  })
+
   it('does not run on to a mark-out from the tunnel that was left earlier', () => {
     const records = [punchIn('06:00'), punchIn('10:00', B), punchOut('14:00', B), markOut('18:00')]
 

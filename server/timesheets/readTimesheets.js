@@ -10,15 +10,17 @@ const PERSON_DAYS_AT_ONCE = 1000
 // As a number, which spares a large site's month from turning a quarter of a million instants into text and back.
 const TIME = sql`round(date_part('epoch', at) * 1000) as time`
 
-/** SQL: a punch, sighting or correction is dated in the period, at one of the site's tunnels. */
-export const isClockedAt = (site, { startTime, endTime }) => sql`
-  tunnel_id = any(array(select id from tunnels where site_id = ${site.id}))
-  and at >= ${toInstant(startTime)} and at < ${toInstant(endTime)}`
+const isAt = (site) => sql`tunnel_id = any(array(select id from tunnels where site_id = ${site.id}))`
 
-/** SQL: the clockings of these people that can bear on a period at a site. */
-export const bearsOn = ({ site, period }, employeeIds) => sql`
-  employee_id = any(${employeeIds})
-  and ${isClockedAt(site, { startTime: period.startTime - MARGIN_MS, endTime: period.endTime + MARGIN_MS })}`
+const isDatedIn = ({ startTime, endTime }, marginMs = 0) =>
+  sql`at >= ${toInstant(startTime - marginMs)} and at < ${toInstant(endTime + marginMs)}`
+
+/**
+ * SQL: the punches, sightings or corrections of these people that can bear on a period at a site.
+ * "is true" keeps PostgreSQL off the tunnel's index. With stale statistics it would read the whole site for each batch.
+ */
+export const bearsOn = ({ site, period }, employeeIds, marginMs = MARGIN_MS) =>
+  sql`employee_id = any(${employeeIds}) and ${isDatedIn(period, marginMs)} and (${isAt(site)}) is true`
 
 const isApprovedLeaveIn = ({ from, to }) =>
   sql`status = 'approved' and daterange(start_date, end_date, '[]') && daterange(${from}, ${to}, '[]')`
@@ -30,7 +32,7 @@ export const readPeople = (db, condition) => db.rows(sql`
 /** The site's own people, and anyone from elsewhere who was clocked there. */
 function readPeopleAt (db, { site, crew, period }) {
   const clocked = ['punches', 'sightings', 'standing_corrections'].map((table) =>
-    sql`select employee_id from ${raw(table)} where ${isClockedAt(site, period)}`)
+    sql`select employee_id from ${raw(table)} where ${isAt(site)} and ${isDatedIn(period)}`)
 
   return readPeople(db, sql`
     id in (

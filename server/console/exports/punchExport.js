@@ -1,17 +1,18 @@
 import { groupBy } from '@adit/rules'
 
-import { sql } from '../../database/index.js'
 import { doubtsAbout } from '../../timesheets/clockings.js'
 import { readPunches } from '../../timesheets/readRecords.js'
-import { isClockedAt, peopleInBatches } from '../../timesheets/readTimesheets.js'
+import { bearsOn, peopleInBatches } from '../../timesheets/readTimesheets.js'
 import { wallClock } from '../../timesheets/wallClock.js'
 import { CORRECTIONS, DIRECTIONS, GEO_STATUSES, PROBLEMS, SOURCES } from '../../timesheets/words.js'
 import { asText } from './csv.js'
 import { personColumns, yesOrNo } from './personColumns.js'
 
+const NO_MARGIN = 0
+
 async function * punches (db, scope) {
   for await (const people of peopleInBatches(db, scope)) {
-    const isWanted = sql`employee_id = any(${people.map(({ id }) => id)}) and ${isClockedAt(scope.site, scope.period)}`
+    const isWanted = bearsOn(scope, people.map(({ id }) => id), NO_MARGIN)
     const punchesOf = groupBy(await readPunches(db, isWanted), (punch) => punch.employeeId)
     yield people.flatMap((person) => punchesOf.get(person.id)?.map((punch) => ({ person, punch })) ?? [])
   }
