@@ -16,11 +16,16 @@ export function HandOverScreen ({ navigation, route }) {
   const tunnel = useTunnel(route.params.tunnelId)
   const [mode, setMode] = useState(tunnel.isOwn ? 'scan' : 'show')
   const options = MODES.map((option) => ({ ...option, label: t(`roll.handOver.${option.value}`) }))
-  const title = t('roll.handOver.title', { tunnel: tunnel.name })
+  const title = t('roll.handOver.open')
   useKeepAwake()
 
   const screen = (
-    <AditScreen title={title} onBack={() => navigation.goBack()} scrollProps={{ contentContainerStyle: styles.content }}>
+    <AditScreen
+      title={title}
+      subtitle={tunnel.name}
+      onBack={() => navigation.goBack()}
+      scrollProps={{ contentContainerStyle: styles.content }}
+    >
       <AditChoices label={t('roll.handOver.mode')} options={options} value={mode} onChange={setMode} />
       {mode === 'show' ? <ShowCodes tunnelId={tunnel.id} /> : <ScanCodes tunnel={tunnel} />}
     </AditScreen>

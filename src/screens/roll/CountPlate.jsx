@@ -30,6 +30,6 @@ export function CountPlate ({ list, count, onPress }) {
 
 const styles = StyleSheet.create({
   plate: { flexGrow: 1, flexShrink: 1, minWidth: '30%', borderRadius: 0 },
-  stacked: { flexDirection: 'column', alignItems: 'center', gap: 0, paddingBottom: 0.75 * SPACE },
+  stacked: { flexDirection: 'column', alignItems: 'center', gap: 0, paddingTop: SPACE / 4, paddingBottom: 0.75 * SPACE },
   inLine: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 2 * SPACE }
 })

@@ -19,6 +19,6 @@ export function RollCounts ({ callOut, onPick }) {
 }
 
 const styles = StyleSheet.create({
-  plates: { gap: 2 },
+  plates: { gap: 2, paddingTop: 2 },
   sideBySide: { flexDirection: 'row' }
 })

@@ -23,10 +23,9 @@ export function RollPersonRow ({ row, style, children, ...props }) {
   const isLate = useSelector((state) => !isOut && isOverdue(row, selectCurrentTime(state)))
 
   const who = joinDetails(row.visitId && t('roll.visitor'), row.group, row.number)
-  const why = joinDetails(
-    t([`roll.reasons.${row.reason}`, 'roll.reasons.seenGoingIn'], { time: momentText(row.since) }),
-    recorder && t('roll.recordedBy', { name: recorder })
-  )
+  const time = momentText(row.since)
+  const when = recorder ? t('roll.timeAndRecorder', { time, name: recorder }) : time
+  const why = t([`roll.reasons.${row.reason}`, 'roll.reasons.seenGoingIn'], { when })
   const overdue = isLate && t('roll.overdue', { span: formatSpan(LONGEST_SHIFT_MS) })
 
   return (

@@ -8,7 +8,7 @@ import { AditIcon, AditPressable, AditText } from '../../ui'
 export function UndoButton ({ name, ...props }) {
   const { t } = useTranslation()
   return (
-    <AditPressable aria-label={`${t('roll.undoMarkOut')}: ${name}`} style={styles.button} contentStyle={styles.content} {...props}>
+    <AditPressable aria-label={t('roll.undoMarkOut', { name })} style={styles.button} contentStyle={styles.content} {...props}>
       <AditIcon name='undo' size={24} />
       <AditText variant='label'>{t('roll.undo')}</AditText>
     </AditPressable>

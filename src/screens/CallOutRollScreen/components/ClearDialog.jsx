@@ -28,15 +28,13 @@ export function ClearDialog ({ callOut, tunnel, onGoTo, onClose }) {
       onConfirm={() => dispatch(clearTunnel({ callOutId: callOut.id, shownHandsets }))}
       onClose={onClose}
     >
-      {rows.length > 0 && (
-        <AditNotice tone='danger' title={t('roll.clear.stillOnRoll', { count: rows.length })} detail={t('roll.clear.stillOnRollAdvice')} />
-      )}
+      {rows.length > 0 && <AditNotice tone='danger' title={t('roll.clear.stillOnRoll', { count: rows.length })} />}
       <NameList rows={rows} />
-      <StaleWarning isSure={hasCaughtUp === false} />
       <SilentHandsets handsets={shownHandsets}>
         <AditButton icon='qrcode-scan' label={t('roll.silent.scan')} onPress={() => onGoTo('HandOver')} />
       </SilentHandsets>
-      {rows.length === 0 && <AditText color='quiet'>{t('roll.clear.detail')}</AditText>}
+      <StaleWarning isSure={hasCaughtUp === false} />
+      <AditText color='quiet'>{t(rows.length > 0 ? 'roll.clear.stillOnRollAdvice' : 'roll.clear.detail')}</AditText>
     </BlastDialog>
   )
 }

@@ -1,7 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
+import { SPACE } from '../../../styles'
 import { AditButton, AditIconButton, AditScreen, AditStripe } from '../../../ui'
 import { useWarmGps } from '../../camera'
 import { CallOutTimer, useKeepAwake } from '../../roll'
@@ -28,7 +30,7 @@ export function LiveRoll ({ callOut, tunnel, hasDialog, onOpen }) {
       onBack={() => navigation.goBack()}
       headerRight={
         <>
-          <CallOutTimer callOut={callOut} />
+          <CallOutTimer callOut={callOut} style={styles.timer} />
           <AditIconButton icon='dots-vertical' label={t('roll.more')} onPress={() => onOpen('more')} />
         </>
       }
@@ -36,7 +38,12 @@ export function LiveRoll ({ callOut, tunnel, hasDialog, onOpen }) {
       footer={tunnel.isOwn && !isTyping && mainAction}
     >
       {isRunning && <AditStripe />}
-      <RollBoard callOut={callOut} isCovered={hasDialog || !isFocused} isTyping={isTyping} />
+      {/* A clear starts it afresh, at the top, where the clear is told. */}
+      <RollBoard key={callOut.state} callOut={callOut} isCovered={hasDialog || !isFocused} isTyping={isTyping} />
     </AditScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  timer: { marginRight: -SPACE }
+})

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react'
+import { useCallback, useLayoutEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -9,6 +9,7 @@ import { AditList, AditNotice, useIsCramped } from '../../../ui'
 import { useDevice } from '../../hooks/useDevice'
 import { RollCounts, StaleWarning } from '../../roll'
 import { useHeldRoll } from '../hooks/useHeldRoll'
+import { useListPlace } from '../hooks/useListPlace'
 import { useRollLines } from '../hooks/useRollLines'
 import { useStrayTapGuard } from '../hooks/useStrayTapGuard'
 import { ListHeading } from './ListHeading'
@@ -28,14 +29,13 @@ export function RollBoard ({ callOut, isCovered, isTyping }) {
   const dispatch = useDispatch()
   const { haptics } = useDevice()
   const isCramped = useIsCramped()
-  const list = useRef(null)
   const [query, setQuery] = useState('')
-  const [wantedList, setWantedList] = useState(null)
   const [unsaved, setUnsaved] = useState(null)
 
   const { heldRoll, catchUp, holdOn } = useHeldRoll(useSelector((state) => selectRoll(state, tunnelId, callOutId)))
   const { isSettling, hasRefusedTap, noteMove, allowsTap } = useStrayTapGuard()
-  const lines = useRollLines({ roll: heldRoll, query, onMove: noteMove })
+  const lines = useRollLines(heldRoll, query)
+  const { listProps, showList } = useListPlace({ lines, query, onMove: noteMove })
   useLayoutEffect(noteMove, [noteMove, isCovered, unsaved])
 
   // Not through useAttempt, which would drop a tap on the next name while the last is still being written.
@@ -58,20 +58,12 @@ export function RollBoard ({ callOut, isCovered, isTyping }) {
   function search (text) {
     setQuery(text)
     catchUp()
-    list.current.scrollToOffset({ offset: 0, animated: false })
   }
 
-  function jumpTo (name) {
+  function jumpTo (list) {
     search('')
-    setWantedList(name)
+    showList(list)
   }
-
-  useEffect(() => {
-    if (!wantedList) return
-    const index = lines.findIndex(({ key }) => key === wantedList)
-    if (index >= 0) list.current.scrollToIndex({ index, animated: false })
-    setWantedList(null)
-  }, [wantedList, lines])
 
   // Large text would leave no room for names under a summary that stays put, and so would the keyboard.
   const summary = !isTyping && (
@@ -89,7 +81,7 @@ export function RollBoard ({ callOut, isCovered, isTyping }) {
       </View>
       <View aria-disabled={isSettling} style={styles.lists}>
         <AditList
-          ref={list}
+          {...listProps}
           data={lines}
           keyExtractor={keyOf}
           getItemType={typeOf}
@@ -104,7 +96,9 @@ export function RollBoard ({ callOut, isCovered, isTyping }) {
           )}
           ListEmptyComponent={query ? <NotFound tunnelId={tunnelId} /> : null}
         />
-        {hasRefusedTap && <AditNotice tone='danger' title={t('roll.tapIgnored')} detail={t('roll.tapIgnoredAdvice')} style={styles.message} />}
+        {hasRefusedTap && (
+          <AditNotice tone='danger' title={t('roll.tapIgnored')} detail={t('roll.tapIgnoredAdvice')} style={styles.message} />
+        )}
       </View>
       {unsaved && <NotSavedDialog {...unsaved} onClose={() => setUnsaved(null)} />}
     </>

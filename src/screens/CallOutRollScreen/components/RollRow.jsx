@@ -8,7 +8,7 @@ import { selectRecordsOfPerson } from '../../../store/records'
 import { markOut, selectStanding, undoMarkOut } from '../../../store/roll'
 import { selectMarkOutId } from '../../../store/roll/lists'
 import { colors } from '../../../styles'
-import { AditRow, AditStatus } from '../../../ui'
+import { AditRow, AditStatus, useIsCramped } from '../../../ui'
 import { RollPersonRow, STRAY_TAP_MS, UndoButton } from '../../roll'
 
 const selectIsRefused = (state, personId, rollEntryId) =>
@@ -17,6 +17,7 @@ const selectIsRefused = (state, personId, rollEntryId) =>
 /** A row's fields come as separate props, so that it renders again only when one of them, or its own person, changes. */
 export const RollRow = memo(function RollRow ({ tunnelId, callOutId, onSave, ...row }) {
   const { t } = useTranslation()
+  const isCramped = useIsCramped()
   const { personId } = row
   const name = row.name ?? t('common.unknownPerson')
   const isOut = useSelector((state) => !selectStanding(state, tunnelId, personId).list)
@@ -38,13 +39,16 @@ export const RollRow = memo(function RollRow ({ tunnelId, callOutId, onSave, ...
 
   if (row.list === 'confirmedOut') {
     return (
-      <RollPersonRow row={row} right={undoButton}>
+      <RollPersonRow row={row} right={!isCramped && undoButton}>
         {isRefused && <AditStatus icon='cloud-alert' color='red' label={t('roll.markOutRefused')} />}
+        {isCramped && undoButton}
       </RollPersonRow>
     )
   }
 
-  if (!isOut) return <RollPersonRow row={row} aria-label={`${t('roll.markOut')}: ${name}`} disabled={hasJustChanged} onPress={mark} />
+  if (!isOut) {
+    return <RollPersonRow row={row} aria-label={t('roll.markOut', { name })} disabled={hasJustChanged} onPress={mark} />
+  }
 
   // The old row stays underneath to keep its height, so that the rows below do not move.
   return (

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
-import { useLayoutEffect, useMemo, useRef } from 'react'
+import { useMemo } from 'react'
 import { useSelector } from 'react-redux'
 
 import { LISTS, selectNamedRows } from '../../../store/roll/lists'
@@ -12,20 +12,8 @@ const linesOf = (rows) => LISTS.flatMap((list) => {
   return own.length > 0 ? [{ key: list, list }, ...own] : []
 })
 
-/**
- * The list's lines, each { key, list, row }, where a heading has no `row`. `onMove` is called when they change places
- * for any reason but the user's own search.
- */
-export function useRollLines ({ roll, query, onMove }) {
+/** The lines of a roll that match `query`, each { key, list, row }. A heading has no `row`. */
+export function useRollLines (roll, query) {
   const rows = useSelector((state) => selectNamedRows(state, roll))
-  const lines = useMemo(() => linesOf(query ? searchOf(rows)(query) : rows), [rows, query])
-
-  const last = useRef({ lines, query })
-  useLayoutEffect(() => {
-    const isInPlace = lines.length === last.current.lines.length && lines.every(({ key }, index) => key === last.current.lines[index].key)
-    if (!isInPlace && query === last.current.query) onMove()
-    last.current = { lines, query }
-  }, [lines, query, onMove])
-
-  return lines
+  return useMemo(() => linesOf(query ? searchOf(rows)(query) : rows), [rows, query])
 }

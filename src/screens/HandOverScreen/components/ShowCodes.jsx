@@ -6,7 +6,6 @@ import QRCode from 'react-native-qrcode-svg'
 import { useDispatch } from 'react-redux'
 
 import { advanceShowing, codeOnShow, startShowing } from '../../../handOver'
-import { joinDetails } from '../../../i18n'
 import { makeHandOver } from '../../../store/roll'
 import { SPACE } from '../../../styles'
 import { AditText } from '../../../ui'
@@ -42,13 +41,16 @@ export function ShowCodes ({ tunnelId }) {
       <View accessible role='img' aria-label={t('roll.handOver.codeLabel')}>
         <QRCode value={codeOnShow(showing)} ecl='M' size={side} quietZone={MARGIN_SHARE * side} />
       </View>
-      <AditText variant='heading' style={styles.words}>{joinDetails(names, place)}</AditText>
-      <AditText variant='detail' color='quiet' style={styles.words}>{t('roll.handOver.showAdvice')}</AditText>
+      <View style={[styles.caption, { width: side }]}>
+        <AditText variant='heading'>{names}</AditText>
+        <AditText variant='heading' color='quiet'>{place}</AditText>
+      </View>
+      <AditText variant='detail' color='quiet' style={{ width: side }}>{t('roll.handOver.showAdvice')}</AditText>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   showing: { alignItems: 'center', gap: SPACE },
-  words: { textAlign: 'center', paddingHorizontal: SPACE }
+  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE }
 })
