@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
-import { applyPost, clocksCrews, geoStatusOf, mergeCallOuts, toInstant } from '@adit/rules'
+import {
+  actsIn, applyPost, clocksCrews, contradictedFields, geoStatusOf, isDatedAfterArrival, mergeCallOuts, MOVEMENT_ROUTES,
+  SECOND, toInstant
+} from '@adit/rules'
 
 import { CANNED_RECORDS, PASSWORD } from './cannedMine'
+
+const FOR_THOSE_WHO_CLOCK = [...MOVEMENT_ROUTES, 'call-outs', 'handsets']
+const HEARING_IS_NEWS_AFTER_MS = 15 * SECOND
 
 const refusal = (status, code, message) => ({ status, body: { code, message } })
 
@@ -10,7 +16,7 @@ const refusal = (status, code, message) => ({ status, body: { code, message } })
  * The server's routes, answered from memory. It keeps records and a feed, but checks no rights and raises no alarm.
  * A test plays the administrator, or the alarm, with `publish`.
  */
-export function createFakeApi ({ now = () => Date.now() } = {}) {
+export function createFakeApi ({ now = () => Date.now(), startingRecords = CANNED_RECORDS } = {}) {
   const changes = new Map()
   const sessions = new Map()
   let lastChange = 0
@@ -22,7 +28,7 @@ export function createFakeApi ({ now = () => Date.now() } = {}) {
   function publish (route, record) {
     if (!isDeepStrictEqual(record, find(route, record.id))) changes.set(`${route}/${record.id}`, { route, record, number: ++lastChange })
   }
-  for (const route in CANNED_RECORDS) CANNED_RECORDS[route].forEach((record) => publish(route, record))
+  for (const route in startingRecords) startingRecords[route].forEach((record) => publish(route, record))
 
   function signIn ({ employeeNumber, password, handset }) {
     const account = records('accounts').find(({ employeeId }) => find('employees', employeeId).number === employeeNumber)
@@ -42,9 +48,11 @@ export function createFakeApi ({ now = () => Date.now() } = {}) {
 
   function store (route, posted) {
     const held = find(route, posted.id)
+    if (held && contradictedFields(route, held, posted).length > 0) return refusal(409, 'conflict', 'That is held otherwise.')
     const { record, blocked } = applyPost(route, held ?? { ...posted, receivedAt: serverTime() }, posted)
     if (blocked.length > 0) return refusal(409, 'tooLate', 'That came too late.')
 
+    if (actsIn(route, posted).some(({ at }) => isDatedAfterArrival(posted[at], serverTime()))) record.timeInDoubt = true
     if (route === 'punches') record.geoStatus = geoStatusOf(record, find('sites', find('tunnels', record.tunnelId).siteId))
     if (route === 'visits' && record.outAt) record.outReceivedAt ??= serverTime()
     publish(route, record)
@@ -55,20 +63,34 @@ export function createFakeApi ({ now = () => Date.now() } = {}) {
     return { status: held ? 200 : 201, body: find(route, record.id) }
   }
 
-  function feed ({ account, handset: { id, name } }, query) {
-    publish('handsets', {
+  function noteHeard ({ account, handset: { id, name } }, query) {
+    const held = find('handsets', id)
+    const heard = {
       id,
       name,
       clockingSiteIds: clocksCrews(account) ? account.siteIds : [],
       lastUserName: find('employees', account.employeeId).fullName,
-      lastHeardAt: serverTime(),
-      pending: Number(query.get('pending'))
-    })
+      lastHeardAt: held?.lastHeardAt,
+      pending: Number(query.get('pending')),
+      queued: Number(query.get('queued'))
+    }
+    const isNews = !isDeepStrictEqual(heard, held) || now() - Date.parse(held.lastHeardAt) > HEARING_IS_NEWS_AFTER_MS
+    if (isNews) publish('handsets', { ...heard, lastHeardAt: serverTime() })
+  }
 
-    const cursor = Number(query.get('cursor'))
-    const unseen = [...changes.values()].filter(({ number }) => number > cursor).map(({ route, record }) => ({ route, record }))
-    const replaces = cursor === 0 ? Object.keys(CANNED_RECORDS) : []
-    return { status: 200, body: { changes: unseen, cursor: String(lastChange), more: false, replaces, serverTime: serverTime() } }
+  function feed ({ account, handset }, query) {
+    noteHeard({ account, handset }, query)
+
+    // A cursor holds only for the account that it was made for.
+    const after = Number(query.get('cursor')?.split(`${account.id}/`)[1] ?? 0)
+    const unseen = [...changes.values()]
+      .filter(({ number, record }) => number > after && record.id !== handset.id)
+      .filter(({ route }) => clocksCrews(account) || !FOR_THOSE_WHO_CLOCK.includes(route))
+      .map(({ route, record }) => ({ route, record }))
+
+    const cursor = `${account.id}/${lastChange}`
+    const replaces = after === 0 ? Object.keys(startingRecords) : []
+    return { status: 200, body: { changes: unseen, cursor, more: false, replaces, serverTime: serverTime() } }
   }
 
   /** The { status, body } for one request. */
