@@ -30,8 +30,9 @@ function requestsAt ({ accounts, crews, handsets }) {
 /** Each leave request as it ends up, with the `account`, `handset` and `time` of its filing. */
 export function planLeave (mine, now) {
   const calendar = calendarOf(NORTH_REEF, now)
-  return requestsAt(mine).map(({ days: [first, last], filed, ...request }) =>
-    ({ id: randomUUID(), startDate: calendar.date(first), endDate: calendar.date(last), time: now + filed * DAY, ...request }))
+  return requestsAt(mine).map(({ days: [first, last], filed, ...request }) => ({
+    ...request, id: randomUUID(), startDate: calendar.date(first), endDate: calendar.date(last), time: now + filed * DAY
+  }))
 }
 
 export function leaveHistory ({ leave }) {

@@ -57,7 +57,9 @@ function planAccount ({ number, fullName, role, disabled = false }, crews) {
 /** What an administrator would have set up. `accounts` are keyed by employee number. */
 export function planMine () {
   const crews = planCrews()
-  const accounts = Object.fromEntries(HANDSET_LOGINS.map((login) => [login.number, planAccount(login, Object.values(crews))]))
+  const accounts = Object.fromEntries(
+    HANDSET_LOGINS.map((login) => [login.number, planAccount(login, Object.values(crews))])
+  )
 
   return {
     crews,

@@ -17,7 +17,10 @@ const USUAL = {
   out: (portal, person, time) => portal.punch(person, 'out', time)
 }
 const NO_OUT_PUNCH = { out: (portal, person, time) => portal.sighting(person, 'out', time) }
-const NOT_RECOGNISED = { in: (portal, person, time) => portal.sighting(person, 'in', time, 'notRecognised'), ...NO_OUT_PUNCH }
+const NOT_RECOGNISED = {
+  in: (portal, person, time) => portal.sighting(person, 'in', time, 'notRecognised'),
+  ...NO_OUT_PUNCH
+}
 const IN_OUTSIDE_THE_FENCE = { in: (portal, person, time) => portal.punch(person, 'in', time, portal.site.outside) }
 const IN_WITH_MOCKED_FIX = { in: (portal, person, time) => portal.punch(person, 'in', time, { mocked: true }) }
 const OUT_WITH_NO_FIX = {
@@ -58,9 +61,9 @@ function whoWorks (crew, site, start, { mine, leave }) {
 function shiftActs ({ portal, people, start, isOver, exception, markedOut = [] }, between) {
   return people.flatMap((person) => {
     const way = { ...USUAL, ...(person === people.at(-1) && exception) }
-    const acts = [way.in(portal, person, start + between(0, QUEUE_MS))]
-    if (isOver && !markedOut.includes(person)) acts.push(way.out(portal, person, start + UNDERGROUND_MS + between(0, QUEUE_MS)))
-    return acts.flat()
+    const wayIn = way.in(portal, person, start + between(0, QUEUE_MS))
+    if (!isOver || markedOut.includes(person)) return wayIn
+    return [wayIn, way.out(portal, person, start + UNDERGROUND_MS + between(0, QUEUE_MS))].flat()
   })
 }
 
@@ -83,7 +86,8 @@ function shiftsInTunnelB (week) {
 
 function shiftsInTunnelC (week) {
   const { mine: { accounts, crews, handsets, tunnels }, now, between } = week
-  const portal = portalOf({ site: SOUTH_DECLINE, tunnel: tunnels.c, account: accounts[5001], handset: handsets.portalC }, between)
+  const account = accounts[5001]
+  const portal = portalOf({ site: SOUTH_DECLINE, tunnel: tunnels.c, account, handset: handsets.portalC }, between)
 
   return shiftStarts(SOUTH_DECLINE, [7], now).flatMap((start) => {
     const people = whoWorks(crews.decline, SOUTH_DECLINE, start, week)

@@ -32,7 +32,8 @@ const stayingNow = ({ crews: { geology: { people: [colleague] } } }) => [
 export function visitHistory ({ mine, now, between }) {
   const { accounts, handsets } = mine
   const hosts = [1001, 1002, 2002].map((number) => accounts[number].employeeId)
-  const atGate = (number, time, record) => ({ time, account: accounts[number], handset: handsets.gate, route: 'visits', record })
+  const atGate = (number, time, record) =>
+    ({ time, account: accounts[number], handset: handsets.gate, route: 'visits', record })
 
   const signIn = (visitor, time, expectedOutTime) => atGate(3001, time, {
     id: randomUUID(),
@@ -54,5 +55,8 @@ export function visitHistory ({ mine, now, between }) {
     return [signedIn, atGate(index % 2 ? 3002 : 3001, outTime, { ...signedIn.record, outAt: toInstant(outTime) })]
   })
 
-  return [...earlier, ...stayingNow(mine).map(({ visitor, from, until }) => signIn(visitor, now + from * HOUR, now + until * HOUR))]
+  const onSite = stayingNow(mine)
+    .map(({ visitor, from, until }) => signIn(visitor, now + from * HOUR, now + until * HOUR))
+
+  return [...earlier, ...onSite]
 }

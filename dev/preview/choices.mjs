@@ -17,7 +17,8 @@ export const CHOICES = {
     ['webcam', 'Webcam'], ['photo', 'Photo']),
   placement: control('Face', ['centred', 'Centred'], ['offCentre', 'Off-centre']),
   light: control('Light', ['good', 'Good'], ['dark', 'Dark']),
-  scanner: control('Scanner sees', ['otherTab', 'Another tab'], ['webcam', 'Webcam'], ['picture', 'Picture'], ['nothing', 'Nothing']),
+  scanner: control('Scanner sees',
+    ['otherTab', 'Another tab'], ['webcam', 'Webcam'], ['picture', 'Picture'], ['nothing', 'Nothing']),
 
   cameraPermission: control('Camera', ...PERMISSIONS),
   locationPermission: control('Location', ...PERMISSIONS, ['approximate', 'Approximate']),

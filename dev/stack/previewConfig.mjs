@@ -41,7 +41,12 @@ export const previewConfig = ({ serverAddress, certificate, port }) => ({
     entries: ['*.html', 'preview/__fixtures__/rig.jsx'],
     rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions: EXTENSIONS } }
   },
-  server: { host: LOOPBACK, port, strictPort: true, proxy: { [`${SERVER_PROXY_PATH}/`]: proxyTo(serverAddress, certificate) } },
+  server: {
+    host: LOOPBACK,
+    port,
+    strictPort: true,
+    proxy: { [`${SERVER_PROXY_PATH}/`]: proxyTo(serverAddress, certificate) }
+  },
   preview: { port },
   build: {
     minify: false,

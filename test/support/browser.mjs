@@ -11,8 +11,9 @@ const NO_BACKGROUND_NETWORKING = [
 
 function findBrowser ({ CHROMIUM, PATH }) {
   const names = CHROMIUM ? [CHROMIUM] : USUAL_NAMES
-  const found = names.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.resolve(folder, name))).find(existsSync)
-  if (!found) throw new Error(`Could not find ${names.join(' or ')}. Install Chromium or Chrome, or set CHROMIUM to its full path.`)
+  const folders = PATH.split(path.delimiter)
+  const found = names.flatMap((name) => folders.map((folder) => path.resolve(folder, name))).find(existsSync)
+  if (!found) throw new Error(`Could not find ${names.join(' or ')}. Install it, or set CHROMIUM to its full path.`)
   return found
 }
 

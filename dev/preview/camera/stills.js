@@ -30,6 +30,8 @@ function place (context, { image, faces, focus }, centre, height) {
   const move = ({ x, y }) => ({ x: centre.x + (x - from.x) * scale, y: centre.y + (y - from.y) * scale })
 
   const corner = move({ x: 0, y: 0 })
+  // A portrait has little room above the head, so its top row of pixels is drawn on up to the frame's edge.
+  context.drawImage(image, 0, 0, image.width, 1, corner.x, 0, image.width * scale, Math.max(0, corner.y + 1))
   context.drawImage(image, corner.x, corner.y, image.width * scale, image.height * scale)
 
   return faces.map(({ box, eyes, mouth, ...pose }) => ({

@@ -103,7 +103,11 @@ describe("the preview's device", () => {
     expect(await phone.isKeptAwake()).toBe(true)
   })
 
-  const FONT_CASES = [[{}, '40px / 60px'], [{ maxFontSizeMultiplier: 1.5 }, '30px / 45px'], [{ allowFontScaling: false }, '20px / 30px']]
+  const FONT_CASES = [
+    [{}, '40px / 60px'],
+    [{ maxFontSizeMultiplier: 1.5 }, '30px / 45px'],
+    [{ allowFontScaling: false }, '20px / 30px']
+  ]
   for (const [props, font] of FONT_CASES) {
     it(`at 200 % sets text of 20 / 30 with ${JSON.stringify(props)} as ${font}`, async (test) => {
       const phone = await openRig(stack, test, { fontScale: 2 })
@@ -117,7 +121,8 @@ describe("the preview's device", () => {
   it("gives the app the phone's own dimensions", async (test) => {
     const phone = await openRig(stack, test, { width: 320, fontScale: 2 })
 
-    expect(await phone.inPhone(({ Dimensions }) => Dimensions.get('window'))).toMatchObject({ width: 320, height: 568, fontScale: 2 })
+    expect(await phone.inPhone(({ Dimensions }) => Dimensions.get('window')))
+      .toMatchObject({ width: 320, height: 568, fontScale: 2 })
   })
 
   async function signatureAfter (test, ...strokes) {
@@ -138,7 +143,7 @@ describe("the preview's device", () => {
   it('keeps the date when a time is picked', async (test) => {
     const phone = await openRig(stack, test)
     const value = new Date('2027-03-05T22:00+02:00')
-    await phone.mount('DateTimePicker', { mode: 'time', value, title: 'Leaving at', confirmLabel: 'OK' }, ['onPick', 'onCancel'])
+    await phone.mount('DateTimePicker', { mode: 'time', value, title: 'Leaving at', confirmLabel: 'OK' }, ['onPick'])
 
     await phone.pick('02:15')
 

@@ -8,7 +8,9 @@ const LONGEST_SIDE = 1200
 async function shrink (file) {
   const bitmap = await createImageBitmap(file)
   const scale = Math.min(1, LONGEST_SIDE / Math.max(bitmap.width, bitmap.height))
-  const canvas = Object.assign(document.createElement('canvas'), { width: bitmap.width * scale, height: bitmap.height * scale })
+  const canvas = document.createElement('canvas')
+  canvas.width = bitmap.width * scale
+  canvas.height = bitmap.height * scale
 
   // JPEG would turn a transparent ground black.
   const context = canvas.getContext('2d')
