@@ -11,7 +11,8 @@ async function findSite (db, name) {
   const site = sites.find((site) => site.isNamed)
   if (site) return site
 
-  const known = sites.length > 0 ? `The sites are: ${sites.map((site) => site.name).join(', ')}.` : 'Add it in the console first.'
+  const names = sites.map((site) => site.name).join(', ')
+  const known = names ? `The sites are: ${names}.` : 'Add it in the console first.'
   throw malformed(`There is no site named "${name}". ${known}`)
 }
 

@@ -13,7 +13,7 @@ const FENCE = ['import-geofence', 'North']
 const HEADER = ['Employee number', 'Full name', 'Site', 'Crew']
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index))
-const people = (count, surname) => times(count, (index) => [`N${index}`, `Person ${index} ${surname}`, 'North', `Crew ${index % 500}`])
+const people = (count) => times(count, (index) => [`N${index}`, `Sipho Dube ${index}`, 'North', `Crew ${index % 500}`])
 const csvOf = (rows) => Buffer.from(rows.map((cells) => cells.join(',')).join('\n'))
 const filling = (piece, megabytes) => piece.repeat(megabytes * MB / piece.length)
 
@@ -30,7 +30,8 @@ const PAST_A_LIMIT = {
     [ROSTER, () => workbookOf({ xml: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }), 'limit of 100 columns'],
   'too many sheets': [ROSTER, () => workbookOf(...times(101, () => ({ rows: [] }))), 'limit of 100 sheets'],
   'a workbook that unpacks too far': [ROSTER, bloatedWorkbook, 'unpacks to more than the limit of 50 MB'],
-  'a workbook that lies about how far': [ROSTER, () => understated(bloatedWorkbook()), 'unpacks to more than the limit of 50 MB'],
+  'a workbook that lies about how far':
+    [ROSTER, () => understated(bloatedWorkbook()), 'unpacks to more than the limit of 50 MB'],
   'a workbook with an endless tag': [ROSTER, () => workbookOf({ xml: `<row ${filling(' ', 40)}/>` }), 'limit of 2 MB'],
   'a cell of 9 MB': [ROSTER, () => fileOf(HEADER, `1,${filling('a ', 9)},North`), 'Full name is far too long'],
   'KML of over 2 MB': [FENCE, () => fileOf(`<kml>${filling('<a/>', 2)}</kml>`), 'limit of 2 MB'],
@@ -46,15 +47,17 @@ const PAST_A_LIMIT = {
   'a list of too many corners': [FENCE, () => cornersOf(circleOf(40_000)), 'limit of 1,000 corners']
 }
 
+const OTHER_CELLS = Array(22).fill({ type: 'str', xml: '<v>A line of an address in Rustenburg</v>' })
+
 const AT_THE_LIMITS = {
   'a CSV file of 30,000 rows and 100 columns': [
     ROSTER,
-    () => csvOf([HEADER, ...people(29_999, 'Dube')].map((cells) => [...cells, `${'no,'.repeat(32)}${','.repeat(63)}x`])),
+    () => csvOf([HEADER, ...people(29_999)].map((cells) => [...cells, `${'no,'.repeat(32)}${','.repeat(63)}x`])),
     '29,999 added'
   ],
   'a workbook of 30,000 rows that unpacks to nearly 50 MB': [
     ROSTER,
-    () => workbookOf({ rows: [HEADER, ...people(29_999, 'Dube').map((cells, row) => [...cells, ...times(22, () => ({ type: 'str', xml: `<v>Line ${row % 7} of an address in Rustenburg</v>` }))])] }),
+    () => workbookOf({ rows: [HEADER, ...people(29_999).map((cells) => [...cells, ...OTHER_CELLS])] }),
     '29,999 added'
   ],
   'a geofence of 1,000 corners': [FENCE, () => cornersOf(circleOf(1000)), '1,000 corners']

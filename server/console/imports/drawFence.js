@@ -26,12 +26,13 @@ export function drawFence (corners) {
     return { x: (WIDTH / 2 + east * stretch).toFixed(1), y: (HEIGHT / 2 - north * stretch).toFixed(1) }
   }
 
+  const drawCorner = (corner) => ({ ...spotOf(corner), label: spotOf(corner, LABEL_DISTANCE), figures: placeInFigures(corner) })
   const centre = centreOf(corners)
   const barM = roundLengthWithin(LONGEST_SCALE_BAR / scale)
   return {
     width: WIDTH,
     height: HEIGHT,
-    corners: corners.map((corner) => ({ ...spotOf(corner), label: spotOf(corner, LABEL_DISTANCE), figures: placeInFigures(corner) })),
+    corners: corners.map(drawCorner),
     isNumbered: corners.length <= MOST_NUMBERED_CORNERS,
     centre: { ...spotOf(centre), words: placeInWords(centre) },
     bar: { length: (barM * scale).toFixed(1), words: lengthInWords(barM) },

@@ -28,6 +28,8 @@ async function showPreview (reply, site, { content, outline, axes }) {
   }
 }
 
+const previewUpload = (reply, site, sent) => showPreview(reply, site, { content: contentOf(sent) })
+
 export async function fencePages (app, { db }) {
   const siteOf = (request) => readSite(db, request.params.siteId)
   const showUpload = (reply, site, form) => reply.viewAsync('imports/fence', { site, form })
@@ -48,7 +50,7 @@ export async function fencePages (app, { db }) {
   }
 
   app.get(PATH, async (request, reply) => showUpload(reply, await siteOf(request), newForm()))
-  app.post(PATH, UPLOADS_A_FILE, step(UPLOAD_FIELDS, (reply, site, sent) => showPreview(reply, site, { content: contentOf(sent) })))
+  app.post(PATH, UPLOADS_A_FILE, step(UPLOAD_FIELDS, previewUpload))
   app.post(`${PATH}/answer`, CARRIES_A_FILE, step(CARRIED_FIELDS, showPreview))
   app.post(`${PATH}/apply`, CARRIES_A_FILE, step(CARRIED_FIELDS, save))
 }

@@ -18,7 +18,8 @@ function showRefusal (reply, file, error) {
   if (!(error instanceof BadRows)) throw error
 
   const { status, message, problems, notes } = error
-  return reply.code(status).viewAsync('imports/badRows', { filename: file.filename, problems, notes, form: { problem: message } })
+  reply.code(status)
+  return reply.viewAsync('imports/badRows', { filename: file.filename, problems, notes, form: { problem: message } })
 }
 
 export async function rosterPages (app, { db }) {

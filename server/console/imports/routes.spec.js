@@ -26,7 +26,8 @@ after(() => server.stop())
 describe('the roster import\'s pages', () => {
   const upload = (bytes) => browser.upload(ROSTER, { file: new File([bytes], 'staff') })
   const preview = (...rows) => upload(fileOf(HEADER, ...rows))
-  const nameOf = async (number) => (await server.db.row(sql`select full_name from employees where number = ${number}`))?.fullName
+  const nameOf = async (number) =>
+    (await server.db.row(sql`select full_name from employees where number = ${number}`))?.fullName
 
   it('list each person who would be added or changed, and save nothing', async () => {
     const { number } = server.mine.ana
@@ -57,7 +58,8 @@ describe('the roster import\'s pages', () => {
 
   it('show the preview afresh when the roster has changed under it', async () => {
     const page = await preview('D1,Raj Naidoo,North')
-    await server.db.row(sql`insert into employees (number, full_name, home_site_id) values ('D1', 'Sam Kim', ${server.mine.north.id})`)
+    await server.db.row(sql`
+      insert into employees (number, full_name, home_site_id) values ('D1', 'Sam Kim', ${server.mine.north.id})`)
     const { text } = await browser.post(`${ROSTER}/apply`, hiddenFieldsOf(page))
 
     expect(text).toMatch(/changed since the preview.*Sam Kim → Raj Naidoo/)
@@ -90,7 +92,8 @@ describe('the roster import\'s pages', () => {
 describe('the geofence import\'s pages', () => {
   const path = (step = '') => `/console/imports/geofence/${server.mine.north.id}${step}`
   const paste = (corners) => browser.upload(path(), { corners: String(cornersOf(corners)) })
-  const save = (page) => browser.post(path('/apply'), { ...hiddenFieldsOf(page), axes: /value="(\S+)">Save/.exec(page.html)[1] })
+  const save = (page) =>
+    browser.post(path('/apply'), { ...hiddenFieldsOf(page), axes: /value="(\S+)">Save/.exec(page.html)[1] })
   const savedFence = async () => (await server.db.row(sql`select geofence from sites where name = 'North'`)).geofence
 
   it('show the outline, centre and area, and save nothing', async () => {

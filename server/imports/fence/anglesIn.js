@@ -1,6 +1,8 @@
 const NUMBER = String.raw`\d+(?:\.\d+)?`
 const ANGLE = String.raw`[-+]?${NUMBER}(?: ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?")?)?)?`
-const ANGLE_AND_LETTER = new RegExp(String.raw`(?<![\p{L}\d.])(?:[NSEW] ?${ANGLE}|${ANGLE}(?: ?[NSEW])?)(?![\p{L}\d!]|\.\d)`, 'giu')
+const ANGLE_AND_LETTER = `(?:[NSEW] ?${ANGLE}|${ANGLE}(?: ?[NSEW])?)`
+// Not the digits in P12, 05.03.2027 or #DIV/0!.
+const LONE_ANGLE = new RegExp(String.raw`(?<![\p{L}\d.])${ANGLE_AND_LETTER}(?![\p{L}\d!]|\.\d)`, 'giu')
 
 // 26 12 36 S and S 26:12:36. Without the letter, three numbers could be anything.
 const BARE_PARTS = String.raw`(\d{1,3})[ :](\d\d?)[ :](\d\d?(?:\.\d+)?)`
@@ -28,7 +30,7 @@ function angleOf (text) {
 }
 
 /** Each number on a line, as { value, axis, couldBeALabel }. `axis` is 'lat' or 'lng' where a hemisphere letter says so. */
-export const anglesIn = (line) => (withPlainMarks(line).match(ANGLE_AND_LETTER) ?? []).map(angleOf)
+export const anglesIn = (line) => (withPlainMarks(line).match(LONE_ANGLE) ?? []).map(angleOf)
 
 /** "P1 - 26.2", "26.2-" and an accountant's "(26.2)" may each be south of the equator, or north of it. */
 export const hasUnclearSign = (line) => /- \d|\.\d+°?-|\( ?\d+\.\d+ ?\)|[\p{L}\d]-\d+\./u.test(withPlainMarks(line))

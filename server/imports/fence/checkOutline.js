@@ -21,7 +21,8 @@ export function checkOutline (corners) {
 
   // The geofence rule works on a flat map, where such a fence would go the long way round the world.
   if (corners.some(({ lng }) => lng > 175) && corners.some(({ lng }) => lng < -175)) {
-    throw unreadable('The outline lies across the 180th meridian, which a geofence cannot. Fence the portals on one side of it.')
+    throw unreadable('The outline lies across the 180th meridian, which a geofence cannot. ' +
+      'Fence the portals on one side of it.')
   }
 
   const { widthM, heightM } = boxAround(corners)
@@ -34,10 +35,11 @@ export function checkOutline (corners) {
   const [crossing] = kinks(fencePolygon(corners)).features
   if (crossing) {
     const [lng, lat] = crossing.geometry.coordinates
-    throw unreadable(`The outline crosses itself at ${placeInWords({ lat, lng })}. Give the corners in the order that you would walk them.`)
+    throw unreadable(`The outline crosses itself at ${placeInWords({ lat, lng })}. ` +
+      'Give the corners in the order that you would walk them.')
   }
 
   if (areaOf(corners) < IMPORT_LIMITS.smallestFenceM2) {
-    throw unreadable(`The outline has an area of less than ${IMPORT_LIMITS.smallestFenceM2} m². Its corners may lie on one line.`)
+    throw unreadable(`The outline encloses less than ${IMPORT_LIMITS.smallestFenceM2} m². Its corners may lie on one line.`)
   }
 }

@@ -33,7 +33,8 @@ export function chooseAxes (corners, site, answer) {
   if (answer) return { corners: answer === 'swapped' ? turned : corners, axes: answer, notes: [] }
 
   if (turned.every(isOnEarth) && !corners.some(isOnEarth)) {
-    return { corners: turned, axes: 'swapped', notes: ['Latitude and longitude were swapped, because no latitude is beyond 90.'] }
+    const note = 'Latitude and longitude were swapped, because a latitude cannot be beyond 90.'
+    return { corners: turned, axes: 'swapped', notes: [note] }
   }
 
   const centre = centreOf(corners)

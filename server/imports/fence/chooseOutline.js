@@ -34,12 +34,14 @@ function closedShapes (shapes) {
 
 const openLines = (shapes) => shapes.filter(({ kind, corners }) => kind === 'line' && corners.length > 2).map((line) => ({
   ...line,
-  doubt: `It is a line that is not closed: its ends are ${lengthInWords(gapIn(line.corners))} apart. If you use it, they are joined.`
+  doubt: `It is a line that is not closed: its ends are ${lengthInWords(gapIn(line.corners))} apart. ` +
+    'If you use it, they are joined.'
 }))
 
 function joinedPoints (shapes) {
   const corners = shapes.filter(({ kind }) => kind === 'point').flatMap((point) => point.corners)
-  return corners.length > 2 ? [{ corners, doubt: 'It is separate points. If you use it, they are joined in the file\'s order.' }] : []
+  const doubt = 'It is separate points. If you use it, they are joined in the file\'s order.'
+  return corners.length > 2 ? [{ corners, doubt }] : []
 }
 
 function choiceOf ({ name, corners: read, doubt }, index) {
@@ -57,8 +59,8 @@ function choiceOf ({ name, corners: read, doubt }, index) {
  * Where there are several, or it is not quite an outline, `answer` must say which: '1' for the first.
  */
 export function chooseOutline (shapes, answer) {
-  const outlines = [closedShapes, openLines, joinedPoints].reduce((found, find) => found.length > 0 ? found : find(shapes), [])
-  if (outlines.length === 0) throw unreadable('The file holds no polygon and no closed line. Draw the geofence as a polygon.')
+  const outlines = [closedShapes(shapes), openLines(shapes), joinedPoints(shapes)].find((found) => found.length > 0)
+  if (!outlines) throw unreadable('The file holds no polygon and no closed line. Draw the geofence as a polygon.')
   if (outlines.length > IMPORT_LIMITS.outlines) throw tooManyOutlines()
 
   const isPlain = outlines.length === 1 && !outlines[0].doubt
@@ -70,6 +72,6 @@ export function chooseOutline (shapes, answer) {
     throw new Question(answer ? `The file has no outline ${quoted(answer)}.` : message, 'outline', outlines.map(choiceOf))
   }
 
-  const others = isPlain && shapes.length > 1 && `Passed over: ${plural(shapes.length - 1, 'point or open line', 'points or open lines')}.`
-  return { corners: withoutRepeats(chosen.corners), notes: others ? [others] : [] }
+  const note = `Passed over: ${plural(shapes.length - 1, 'point or open line', 'points or open lines')}.`
+  return { corners: withoutRepeats(chosen.corners), notes: isPlain && shapes.length > 1 ? [note] : [] }
 }

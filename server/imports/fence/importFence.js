@@ -10,7 +10,8 @@ import { readShapes } from './readShapes.js'
 
 function warningsFor (corners, site) {
   if (site.geofence.length === 0 || isNearPresentFence(centreOf(corners), site)) return []
-  return [`This is far from the present geofence, at ${placeInWords(centreOf(site.geofence))}. Punches made there will be rejected.`]
+  const present = placeInWords(centreOf(site.geofence))
+  return [`This is far from the present geofence, at ${present}. Punches made there will be rejected.`]
 }
 
 /**

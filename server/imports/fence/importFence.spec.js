@@ -48,7 +48,8 @@ describe('the same fence is read from', () => {
 
 describe('the import asks first, then takes the answer, for', () => {
   const FILES = {
-    'several outlines': [kmlOf({ Dump: kmlPolygon(moved(SQUARE, 0, 0.02)), Lease: kmlPolygon(SQUARE) }), '2', '4 corners, 110.9 ha'],
+    'several outlines':
+      [kmlOf({ Dump: kmlPolygon(moved(SQUARE, 0, 0.02)), Lease: kmlPolygon(SQUARE) }), '2', '4 corners, 110.9 ha'],
     'an outline with a hole': [kmlOf({ Lease: kmlPolygon(SQUARE, HOLE) }), '1', 'the hole counts as inside'],
     'a line that is not closed': [kmlOf({ Lease: kmlLine(SQUARE) }), '1', 'its ends are 1.1 km apart'],
     'a point at each corner': [kmlOf(SQUARE.map(kmlPoint)), '1', 'separate points']
@@ -114,14 +115,16 @@ describe('a fence is refused, with the cause,', () => {
   it('whatever stands in place of its coordinates', () => fc.assert(fc.asyncProperty(
     fc.constantFrom('Point', 'LineString', 'Polygon', 'MultiPolygon', 'Feature', 'FeatureCollection', 'constructor'),
     fc.jsonValue({ maxDepth: 2 }),
-    (type, value) => expect(read(jsonOf({ type, coordinates: value, geometry: value, features: value }))).rejects.toThrow(Refusal)
+    (type, value) => expect(read(jsonOf({ type, coordinates: value, geometry: value, features: value })))
+      .rejects.toThrow(Refusal)
   ), { seed: 1, numRuns: 300 }))
 })
 
 describe('a fence', () => {
   it('has its centre and area measured', () => {
     // 0.01° of latitude is 1,112 m. At 26.205° S, 0.01° of longitude is 998 m.
-    expect([placeInWords(centreOf(SQUARE)), areaInWords(areaOf(SQUARE))]).toEqual(['26.20500° S, 27.40500° E', '110.9 ha (1.11 km²)'])
+    expect(placeInWords(centreOf(SQUARE))).toBe('26.20500° S, 27.40500° E')
+    expect(areaInWords(areaOf(SQUARE))).toBe('110.9 ha (1.11 km²)')
   })
 
   it('comes with a warning when it is far from the one that it replaces', async () => {

@@ -40,7 +40,8 @@ function shapesIn (node, name, depth) {
   if (node?.type === 'FeatureCollection') return within(node.features)
   if (node?.type === 'GeometryCollection') return within(node.geometries)
   if (node?.type === 'Feature') return node.geometry ? within([node.geometry]) : []
-  if (GEOMETRIES.has(node?.type)) return GEOMETRIES.get(node.type)(node.coordinates).map((shape) => Object.assign(shape, { name }))
+  const readGeometry = GEOMETRIES.get(node?.type)
+  if (readGeometry) return readGeometry(node.coordinates).map((shape) => Object.assign(shape, { name }))
 
   const cause = typeof node?.type === 'string' ? `it has the unknown type ${quoted(node.type)}` : 'a "type" is missing'
   throw unreadable(`The file is JSON, but not GeoJSON: ${cause}. Export the outline as GeoJSON or KML.`)

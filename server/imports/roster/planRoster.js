@@ -34,10 +34,11 @@ function likelyMeant (person, lookUp) {
 }
 
 function faultsAgainstTheMine (person, first, lookUp) {
+  const isKnownSite = lookUp.sites.has(matchKey(person.site))
   const meant = likelyMeant(person, lookUp)
   const differsFromFirst = CHANGEABLE.some((field) => person[field] !== first.person[field])
   return [
-    !lookUp.sites.has(matchKey(person.site)) && `There is no site named ${quoted(person.site)}. Correct it, or add the site first.`,
+    !isKnownSite && `There is no site named ${quoted(person.site)}. Correct it, or add the site first.`,
     differsFromFirst && `The number ${person.number} is also on ${first.place.replace('Row', 'row')}, with other details.`,
     meant && `${meant.fullName} is on the roster as ${meant.number}, not ${person.number}. Check the leading zeros.`
   ].filter(Boolean)

@@ -5,7 +5,8 @@ import { personIn, tidied } from './personIn.js'
 import { readSheets } from './readSheets.js'
 
 const LONGEST_CELL = 500
-const TOTAL = /^((grand |sub-? ?)?totals?|sum|(head ?|row |record )?count)\b|\btotal:?$|^\(?\d+ (rows?|records?|employees|people)\b/i
+const TOTAL = /^((grand |sub-? ?)?totals?|sum|(head ?|row |record )?count)\b|\btotal:?$/i
+const COUNT = /^\(?\d+ (rows?|records?|employees|people)\b/i
 const FOOTNOTE = /^(# |\*|(notes?|source) ?:|page \d|end of |(report )?(generated|printed|exported|prepared)\b)/i
 
 // One text of a megabyte can stand in every cell of a workbook, and tidying each would take hours.
@@ -20,7 +21,7 @@ function isFooter (cells, { number, fullName, site }) {
   if ([number, fullName, site].filter(hasLetters).length > 1) return false
   const words = tidied(cells.find((cell) => typeof cell === 'string' && hasLetters(cell)) ?? '')
   const isNumberedName = words === fullName && /\d/.test(number) && !/total/i.test(words)
-  return !isNumberedName && (TOTAL.test(words) || FOOTNOTE.test(words))
+  return !isNumberedName && [TOTAL, COUNT, FOOTNOTE].some((pattern) => pattern.test(words))
 }
 
 const NO_HEADER = { missing: REQUIRED_FIELDS }
@@ -31,7 +32,8 @@ function noHeader ({ number, cells, missing }) {
   if (!cells) return unreadable(`${needed}, within its first ${HEADER_WITHIN_ROWS} rows. The file has none.`)
 
   const titles = cells.filter(isTitle).map(quoted)
-  return unreadable(`There is no column for ${missing.map(titleOf).join(' or ')}. Row ${number} has ${listed(titles)}. ${needed}.`)
+  return unreadable(`There is no column for ${missing.map(titleOf).join(' or ')}. ` +
+    `Row ${number} has ${listed(titles)}. ${needed}.`)
 }
 
 function addRow ({ name, header, columns, entries, footers }, { number, cells }) {
