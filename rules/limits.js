@@ -11,6 +11,6 @@ export const LIMITS = {
   batchBytes: 5 * 1024 * 1024,
   batchItems: 500,
   jsonDepth: 16,
-  jsonContainers: 10_000,
-  jsonValues: 200_000
+  jsonFields: 30_000,
+  jsonValues: 100_000
 }

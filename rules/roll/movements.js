@@ -81,10 +81,10 @@ const READERS = {
 }
 
 // A scanned entry only stands in for its record until that arrives.
-function withoutSpentScans (movements) {
-  if (!movements.some(({ isHandedOver }) => isHandedOver)) return movements
-  const heldIds = new Set(movements.filter(({ isHandedOver }) => !isHandedOver).map(({ id }) => id))
-  return movements.filter(({ id, isHandedOver }) => !isHandedOver || !heldIds.has(id))
+function withoutSpentScans (items) {
+  if (!items.some(({ route }) => route === HANDED_OVER)) return items
+  const heldIds = new Set(items.filter(({ route, record }) => mayBeAnEntry(route, record)).map(({ record }) => record.id))
+  return items.filter(({ route, record }) => route !== HANDED_OVER || !heldIds.has(record.id))
 }
 
 /** The movements in one tunnel among `items`, each a { route, record }, with its visitors' sign-outs at the gate. */
@@ -93,7 +93,7 @@ export function movementsIn (tunnelId, items) {
   const visitIds = new Set(inTunnel.map(({ record }) => record.visitId))
   const visits = items.filter(({ route, record }) => route === 'visits' && visitIds.has(record.id))
 
-  return withoutSpentScans([...inTunnel, ...visits].map(({ route, record }) => READERS[route](record)).filter(Boolean))
+  return [...withoutSpentScans(inTunnel), ...visits].map(({ route, record }) => READERS[route](record)).filter(Boolean)
 }
 
 /** Whether a record could put a name on someone's roll. Any Out punch could, for it may turn out suspect. */

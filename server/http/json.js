@@ -2,10 +2,10 @@ import { LIMITS } from '@adit/rules'
 
 import { Refusal, tooLarge } from './Refusal.js'
 
-const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,[]{}')
+const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,:[]{}')
 
 function measure (json) {
-  const size = { deepest: 0, containers: 0, values: 1 }
+  const size = { deepest: 0, fields: 0, values: 1 }
   let depth = 0
   let isInText = false
 
@@ -15,9 +15,10 @@ function measure (json) {
     else if (character === BACKSLASH) index++
     else if (isInText) continue
     else if (character === COMMA) size.values++
+    else if (character === COLON) size.fields++
     else if (character === CLOSE_LIST || character === CLOSE_OBJECT) depth--
     else if (character === OPEN_LIST || character === OPEN_OBJECT) {
-      size.containers++
+      size.fields++
       size.deepest = Math.max(size.deepest, ++depth)
     }
   }
@@ -26,9 +27,9 @@ function measure (json) {
 
 // Measured before it is parsed, because 5 MB of "[[[[" or "{},{}," becomes hundreds of megabytes in memory.
 function refuseExcess (json) {
-  const { deepest, containers, values } = measure(json)
+  const { deepest, fields, values } = measure(json)
   if (deepest > LIMITS.jsonDepth) throw tooLarge(`${LIMITS.jsonDepth} levels of nesting`)
-  if (containers > LIMITS.jsonContainers) throw tooLarge(`${LIMITS.jsonContainers} objects and lists`)
+  if (fields > LIMITS.jsonFields) throw tooLarge(`${LIMITS.jsonFields} fields, objects and lists`)
   if (values > LIMITS.jsonValues) throw tooLarge(`${LIMITS.jsonValues} values`)
 }
 
