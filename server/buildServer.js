@@ -33,7 +33,8 @@ export function buildServer (db, options = {}) {
     if (db.waitingCount() > MOST_QUERIES_WAITING) throw busy()
   })
 
-  app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false })
+  // Face templates are mostly random digits, on which a higher level takes much longer and saves little.
+  app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 2 }, threshold: 4096, globalDecompression: false })
   app.register(api, { db })
   app.register(administratorsConsole, { db })
   return app

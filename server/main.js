@@ -9,11 +9,11 @@ async function start () {
 
   const db = openDatabase(databaseUrl)
   const app = buildServer(db, { https, trustProxy, logger: { level: process.env.LOG_LEVEL || 'warn' } })
-  app.addHook('onClose', db.close)
+  const stopKeepingHouse = keepHouse(db, app.log)
+  app.addHook('onClose', () => stopKeepingHouse().then(db.close))
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close())
 
   console.log(`Adit is listening at ${await app.listen({ host, port })}`)
-  keepHouse(db, app.log)
 }
 
 start().catch((error) => {

@@ -28,7 +28,7 @@ const source = (particulars) => ({
   isFor: () => true,
   isSeen: () => sql`true`,
   isNeeded: () => sql`true`,
-  pageSize: 2000,
+  pageSize: 1000,
   ...particulars
 })
 
@@ -86,7 +86,7 @@ export const SOURCES = [
     isFor: clocksCrews,
     isSeen: ({ account }) => sql`
       retired_at is null and employee_id in (select id from employees where home_site_id = any(${account.siteIds}))`,
-    pageSize: 500
+    pageSize: 250
   }),
   recordsAt('leave-requests', { isSeen: ({ account }) => isLeaveSeenBy(account) }),
   recordsAt('visits', {
@@ -94,7 +94,7 @@ export const SOURCES = [
     isSeen: atOwnSite,
     isNeeded: (session) => sql`(out_at is null or out_at > ${RECENTLY}
       or id = any(array(select visit_id from sightings where ${inOwnTunnel(session)} and ${isNeededByARoll(session)})))`,
-    pageSize: 50
+    pageSize: 25
   }),
   movementsAt('punches'),
   movementsAt('sightings'),

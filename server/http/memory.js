@@ -3,8 +3,8 @@ import { finished, Transform } from 'node:stream'
 import { busy } from './Refusal.js'
 
 const MB = 1024 * 1024
-const REQUEST_BYTES_AT_ONCE = 16 * MB
-const ANSWER_BYTES_AT_ONCE = 32 * MB
+const REQUEST_BYTES_AT_ONCE = 10 * MB
+const ANSWER_BYTES_AT_ONCE = 24 * MB
 
 // A few punches or mark-outs always get through, whatever backlog other handsets are sending or fetching.
 const SMALL_BYTES = 16 * 1024

@@ -89,6 +89,7 @@ create table punches (
   check (roll_entry_id is null or direction = 'out')
 );
 create index on punches (employee_id, at);
+create index on punches (employee_id, tunnel_id, at);
 create index on punches (tunnel_id, needed_until);
 
 create table sightings (

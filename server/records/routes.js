@@ -1,4 +1,5 @@
 import { LIMITS } from '@adit/rules'
+import pLimit from 'p-limit'
 
 import { refusalFor } from '../http/errors.js'
 import { gathered } from '../http/gathered.js'
@@ -6,6 +7,9 @@ import { Refusal, tooLarge } from '../http/Refusal.js'
 import { count, explainSchemaErrors, fields, listOf } from '../http/schemas.js'
 import { kindAt, KINDS } from './kinds.js'
 import { storePosts } from './storePosts.js'
+
+// A batch takes many times its own size while it is being stored, and one database connection.
+const BATCHES_AT_ONCE = 4
 
 const ROUTES = KINDS.map(({ route }) => route).join(', ')
 
@@ -40,6 +44,8 @@ export async function recordRoutes (app, { db }) {
     })
   }
 
+  const inTurn = pLimit(BATCHES_AT_ONCE)
+
   app.post('/batch', {
     bodyLimit: LIMITS.batchBytes,
     schema: {
@@ -49,7 +55,7 @@ export async function recordRoutes (app, { db }) {
     }
   }, async (request) => {
     const items = request.body.items.map((item) => readBatchItem(request, item))
-    const stored = await storeAll(items.filter((item) => !(item instanceof Refusal)))
+    const stored = await inTurn(storeAll, items.filter((item) => !(item instanceof Refusal)))
     return { results: items.map((item) => item instanceof Refusal ? { status: item.status, body: item.body } : stored.shift()) }
   })
 }

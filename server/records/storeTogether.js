@@ -1,5 +1,3 @@
-import { LIMITS } from '@adit/rules'
-
 import { busy, Refusal, refusalOr } from '../http/Refusal.js'
 import { slicesOf } from '../slicesOf.js'
 import { createLookUps } from './lookUps.js'
@@ -9,8 +7,8 @@ import { statedIn, withDefaults } from './tidyPost.js'
 
 // A copy is answered with the whole stored record, so a small batch could ask for 500 signatures back.
 // What does not fit is answered 503, and goes through when it is sent again.
-const MOST_BYTES_READ_BACK = 1.5 * LIMITS.batchBytes
-const READ_BACK_AT_ONCE = 25
+const MOST_BYTES_READ_BACK = 2 * 1024 * 1024
+const READ_BACK_AT_ONCE = 20
 
 const answer = (status, outcome) => outcome instanceof Refusal ? outcome : { status, body: outcome }
 
@@ -28,7 +26,7 @@ async function storeCopies (db, kind, posts, pass) {
     const outcome = await refusalOr(storeCopy(db, post, held.get(post.record.id)))
     if (!(outcome instanceof Refusal)) held.set(outcome.id, outcome)
     pass.results.set(post.upload, answer(200, outcome))
-    pass.bytesReadBack += JSON.stringify(outcome).length
+    pass.bytesReadBack += Math.max(0, JSON.stringify(outcome).length - JSON.stringify(post.stated).length)
   }
 }
 

@@ -17,7 +17,7 @@ function earliestTimeOf ({ record, session: { nothingWaitingAt } }) {
 async function followUpMovements (db, tunnelId, items) {
   const people = [...groupBy(items, ({ record }) => personIdOf(record))]
     .map(([personId, own]) => ({ personId, time: Math.min(...own.map(earliestTimeOf)) }))
-  await resettle(db, tunnelId, people)
+  await resettle(db, tunnelId, people, items[0].session.now)
 
   const since = toInstant(Math.min(...people.map(({ time }) => time)))
   for (const clear of await readClears(db, sql`tunnel_id = ${tunnelId} and ${ranPast(since)}`)) {

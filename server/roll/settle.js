@@ -10,7 +10,7 @@ import { MOVEMENT_TABLES, readMovements } from './movements.js'
 
 const PEOPLE_AT_ONCE = 100
 
-const settlingLine = () => Date.now() - SERVER_SETTLES_AFTER_MS
+const settlingLine = (now) => Date.parse(now) - SERVER_SETTLES_AFTER_MS
 
 async function fewAtATime (db, tunnelId, people, work) {
   for (const some of slicesOf(people, PEOPLE_AT_ONCE)) {
@@ -21,9 +21,9 @@ async function fewAtATime (db, tunnelId, people, work) {
   }
 }
 
-async function settle (tx, tunnelId, personIds) {
+async function settle (tx, tunnelId, personIds, now) {
   const items = await readMovements(tx, { tunnelId, since: 'infinity', personIds })
-  const trips = finishedTrips(tunnelId, items, settlingLine())
+  const trips = finishedTrips(tunnelId, items, settlingLine(now))
   if (trips.length === 0) return
 
   const ids = trips.flatMap((trip) => trip.ids)
@@ -37,12 +37,13 @@ async function settle (tx, tunnelId, personIds) {
 }
 
 export async function settleOldTrips (db) {
+  const { now } = await db.row(sql`select now()`)
   const unsettled = MOVEMENT_TABLES.map(({ table, person, datedAt }) => sql`
     select ${person} from ${table}
-    where tunnel_id = tunnels.id and needed_until = 'infinity' and ${datedAt} < ${toInstant(settlingLine())}`)
+    where tunnel_id = tunnels.id and needed_until = 'infinity' and ${datedAt} < ${toInstant(settlingLine(now))}`)
   const tunnels = await db.rows(sql`select id, array(${join(unsettled, ' union ')}) as person_ids from tunnels`)
 
-  for (const { id, personIds } of tunnels) await fewAtATime(db, id, personIds, (tx, some) => settle(tx, id, some))
+  for (const { id, personIds } of tunnels) await fewAtATime(db, id, personIds, (tx, some) => settle(tx, id, some, now))
 }
 
 async function unsettle (tx, tunnelId, personIds, sinces) {
@@ -61,13 +62,13 @@ async function unsettle (tx, tunnelId, personIds, sinces) {
  * A late record may change trips that were already settled. For each of `people`, as { personId, time }, the trips since
  * that time are worked out again, which also sends them down the feed to the handsets that had dropped them.
  */
-export async function resettle (db, tunnelId, people) {
+export async function resettle (db, tunnelId, people, now) {
   const affectedSince = ({ time }) => time - LONGEST_SHIFT_MS
-  const late = people.filter((person) => affectedSince(person) <= settlingLine())
+  const late = people.filter((person) => affectedSince(person) <= settlingLine(now))
 
   await fewAtATime(db, tunnelId, late, async (tx, some) => {
     const personIds = some.map(({ personId }) => personId)
     await unsettle(tx, tunnelId, personIds, some.map(affectedSince).map(toInstant))
-    await settle(tx, tunnelId, personIds)
+    await settle(tx, tunnelId, personIds, now)
   })
 }
