@@ -81,9 +81,8 @@ describe('the direction', () => {
 
 describe('the crew\'s progress', () => {
   const tally = () => screen.getByRole('button', { name: /^Crew/ })
-  const giveBenLeave = (particulars) => server.publish('leave-requests', {
-    id: 'leave-1', employeeId: ben.id, type: 'Annual', startDate: '2027-02-26', endDate: '2027-03-01', status: 'approved', ...particulars
-  })
+  const leave = { id: 'leave-1', employeeId: ben.id, startDate: '2027-02-26', endDate: '2027-03-01', status: 'approved' }
+  const giveBenLeave = (particulars) => server.publish('leave-requests', { ...leave, ...particulars })
 
   it('counts who is in, not yet in and on leave', async () => {
     giveBenLeave()

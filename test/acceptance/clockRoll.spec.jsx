@@ -167,14 +167,15 @@ it('keeps on the roll someone whose In the server refuses', async () => {
 
 describe('picking a name', () => {
   async function pick (name) {
-    await press('Pick name')
     await press(name)
+    await wait(SECOND)
   }
 
   it('makes a face that is not recognised Unaccounted, with no punch', async () => {
     const phone = await openClock()
     await stepUp(carl)
 
+    await press('Pick name')
     await pick(/Carl Joubert/)
     await press('Seen going in')
 
@@ -187,6 +188,7 @@ describe('picking a name', () => {
     const phone = await openClock()
     await clock(ana)
 
+    await press('Pick name')
     await pick(/Ana Ruvo/)
     await press('Out', 'radio')
     await press('Seen coming out')
@@ -195,12 +197,24 @@ describe('picking a name', () => {
     expect(screen.getByRole('radio', { name: 'In' })).toBeChecked()
   })
 
+  it('does not take someone off the roll on a double tap of their row', async () => {
+    const phone = await openClock()
+    await clock(ana)
+    await press('Out', 'radio')
+    await press('Pick name')
+
+    await press(/Ana Ruvo/)
+    await press('Seen coming out')
+
+    expect(await listOf(phone, ana)).toBe('inside')
+  })
+
   it('finds an employee of another mine', async () => {
     const phone = await openClock()
     await press('Pick name')
 
     await type('Name or employee number', 'munoz')
-    await press(/Inés Muñoz/)
+    await pick(/Inés Muñoz/)
     await press('Seen going in')
 
     expect(await listOf(phone, ines)).toBe('unaccounted')
@@ -214,7 +228,7 @@ describe('picking a name', () => {
     await press('Pick name')
 
     await press(/^Visitor/, 'radio')
-    await press(/Vera Lind/)
+    await pick(/Vera Lind/)
     await press('Seen going in')
 
     expect(lastResult().getByText('Vera Lind · Seen going in')).toBeOnTheScreen()
@@ -223,6 +237,7 @@ describe('picking a name', () => {
 
   it('shows a failed save, and can try it again', async () => {
     const freeStorage = fillStorage(await openClock())
+    await press('Pick name')
     await pick(/Carl Joubert/)
     await press('Seen going in')
     expect(screen.getByText('Not saved')).toBeOnTheScreen()
@@ -251,7 +266,7 @@ describe('around a blast', () => {
   it('warns of a running call-out', async () => {
     await openClock()
 
-    expect(screen.getByText('Call-out running: keep people out')).toBeOnTheScreen()
+    expect(screen.getByText('Call-out running: no entry')).toBeOnTheScreen()
   })
 
   it('does not warn at another tunnel', async () => {
@@ -268,7 +283,7 @@ describe('around a blast', () => {
 
     await openClock()
 
-    expect(screen.getByText('Tunnel closed: nobody may go in')).toBeOnTheScreen()
+    expect(screen.getByText('Tunnel closed: no entry')).toBeOnTheScreen()
   })
 
   it('still saves an In at a closed tunnel, and vibrates as a refusal', async () => {

@@ -21,7 +21,7 @@ async function openEnrolment () {
 async function startCameraFor ({ fullName }) {
   await type('Name or employee number', fullName)
   await press(new RegExp(fullName))
-  await press(`${fullName} agrees to be enrolled`, 'checkbox')
+  await press('This person agrees', 'checkbox')
   await press('Start the camera')
 }
 

@@ -66,7 +66,13 @@ export function FaceViewfinder ({ hint, ovalColor = 'text', onReading, style }) 
         </View>
       </View>
       {Boolean(hint) && (
-        <AditText variant='heading' aria-live='polite' style={[styles.hint, isRefusal && styles.refusal]}>
+        <AditText
+          variant='heading'
+          aria-live='polite'
+          // Any larger, and it would wrap and hide the face.
+          maxFontSizeMultiplier={1.35}
+          style={[styles.hint, isRefusal && styles.refusal]}
+        >
           {t(`camera.hints.${hint}`)}
         </AditText>
       )}

@@ -23,7 +23,9 @@ export async function sealRecord (extra, record) {
 
 export async function sealChanges (extra, changes) {
   const sealed = [...changes]
-  const sealAt = async (index) => { sealed[index] = { ...changes[index], record: await sealRecord(extra, changes[index].record) } }
+  const sealAt = async (index) => {
+    sealed[index] = { ...changes[index], record: await sealRecord(extra, changes[index].record) }
+  }
   await Promise.all(changes.flatMap(({ record }, index) => record.vector ? [sealAt(index)] : []))
   return sealed
 }

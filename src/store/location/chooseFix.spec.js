@@ -11,7 +11,9 @@ const VAGUE = { ...AT_THE_PORTAL, accuracyM: 120 }
 const taken = (ageMs, position = AT_THE_PORTAL) => ({ ...position, takenAt: NOW - ageMs })
 
 function choiceAmong (...fixes) {
-  const location = fixes.map((fix) => fixTaken({ fix, now: NOW })).reduce(locationSlice.reducer, locationSlice.getInitialState())
+  const location = fixes
+    .map((fix) => fixTaken({ fix, now: NOW }))
+    .reduce(locationSlice.reducer, locationSlice.getInitialState())
   return chooseFix(location, { site: north, now: NOW })
 }
 

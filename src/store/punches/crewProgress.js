@@ -16,10 +16,10 @@ const selectIdsOnLeave = createSelector(
     .map(({ employeeId }) => employeeId))
 )
 
-const idsOnRolls = weakMapMemoize((...standingsOfEachTunnel) =>
+const idsListedIn = weakMapMemoize((...standingsOfEachTunnel) =>
   new Set(standingsOfEachTunnel.flat().filter(({ list }) => list).map(({ personId }) => personId)))
 
-const selectIdsOnRolls = (state) => idsOnRolls(...selectSiteTunnels(state).map(({ id }) => selectStandings(state, id)))
+const selectIdsOnRolls = (state) => idsListedIn(...selectSiteTunnels(state).map(({ id }) => selectStandings(state, id)))
 
 /** The account's crews as three lists of employees. Whoever is on any tunnel's roll is `in`, even if on leave. */
 export const selectCrewProgress = createSelector(

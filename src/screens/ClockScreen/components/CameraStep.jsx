@@ -25,6 +25,7 @@ export function CameraStep ({ tunnel, direction, result, onDirectionChange, onRe
   const { hint, match, hasNoFaces, onReading, release } = useRecognition()
   const { run: confirm, isBusy } = useConfirm({ match, release, tunnelId: tunnel.id, direction, onResult })
   const { icon, tone, color } = DIRECTION_LOOKS[direction]
+  const lastResult = result && <LastResult result={result} site={site} onResult={onResult} />
 
   return (
     <AditScreen
@@ -53,14 +54,15 @@ export function CameraStep ({ tunnel, direction, result, onDirectionChange, onRe
           <AditButton
             label={t('clock.sighting.pick')}
             tone={hint === 'notRecognised' ? tone : 'outline'}
+            style={styles.pickName}
             onPress={() => onOpen('sighting')}
           />
         </View>
 
         {/* A long result takes its room from the camera, so no button moves. In large text it would leave none. */}
-        {!isCramped && <LastResult result={result} site={site} onResult={onResult} />}
+        {!isCramped && lastResult}
         {hasNoFaces ? <NoFacesNotice /> : <FaceViewfinder hint={hint} ovalColor={color} onReading={onReading} />}
-        {isCramped && <LastResult result={result} site={site} onResult={onResult} />}
+        {isCramped && lastResult}
       </ScrollView>
 
       {match && (
@@ -79,6 +81,7 @@ export function CameraStep ({ tunnel, direction, result, onDirectionChange, onRe
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACE, gap: SPACE },
-  tools: { flexDirection: 'row', gap: SPACE }
+  content: { flexGrow: 1, paddingHorizontal: 2 * SPACE, paddingVertical: SPACE, gap: SPACE },
+  tools: { flexDirection: 'row', gap: SPACE },
+  pickName: { flexShrink: 1 }
 })

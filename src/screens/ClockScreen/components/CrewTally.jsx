@@ -14,11 +14,15 @@ export function CrewTally ({ direction, onPress }) {
   return (
     <AditPressable
       aria-label={hasCrew ? t('clock.crew.summary', { counts: groups.map(headlineOf).join(', ') }) : t('clock.crew.none')}
-      style={styles.tally}
+      style={[styles.tally, !isCramped && styles.threeColumns]}
       contentStyle={styles.content}
       onPress={onPress}
     >
-      {!hasCrew && <AditText variant='detail' color='quiet' style={styles.none}>{t('clock.crew.none')}</AditText>}
+      {!hasCrew && (
+        <AditText variant='detail' color='quiet' maxFontSizeMultiplier={1.5} style={styles.none}>
+          {t('clock.crew.none')}
+        </AditText>
+      )}
       {hasCrew && isCramped && <AditText variant='heading'>{headlineOf(groups[0])}</AditText>}
       {!isCramped && groups.map(({ name, word, members }) => (
         <View key={name} style={styles.group}>
@@ -32,6 +36,7 @@ export function CrewTally ({ direction, onPress }) {
 
 const styles = StyleSheet.create({
   tally: { flex: 1, backgroundColor: colors.panel },
+  threeColumns: { minWidth: 25 * SPACE },
   content: { justifyContent: 'space-evenly', gap: 0 },
   none: { flexShrink: 1, textAlign: 'center' },
   group: { flexShrink: 1, minWidth: 3.5 * SPACE, alignItems: 'center' },

@@ -21,11 +21,11 @@ export function DirectionSwitch ({ direction, disabled, onChange }) {
             aria-label={t(`common.directions.${value}`)}
             aria-checked={isChosen}
             disabled={disabled}
-            style={[styles.sign, { backgroundColor: colors[fill] }]}
+            style={[value === 'in' ? styles.shortSign : styles.longSign, { backgroundColor: colors[fill] }]}
             contentStyle={styles.content}
             onPress={() => onChange(value)}
           >
-            <AditIcon name={icon} color={ink} size={isChosen ? 44 : 24} />
+            <AditIcon name={icon} color={ink} size={isChosen ? 36 : 24} />
             <AditText variant={isChosen ? 'figure' : 'heading'} color={ink} style={styles.word}>
               {t(`common.directions.${value}`)}
             </AditText>
@@ -38,7 +38,8 @@ export function DirectionSwitch ({ direction, disabled, onChange }) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: SPACE },
-  sign: { flex: 1 },
-  content: { justifyContent: 'center', gap: SPACE / 4 },
+  shortSign: { flex: 4 },
+  longSign: { flex: 5 },
+  content: { justifyContent: 'center', gap: 0, paddingRight: SPACE / 2 },
   word: { textTransform: 'uppercase' }
 })

@@ -52,7 +52,14 @@ export function MatchCard ({ employeeId, tunnel, direction, isBusy, onSwitchToIn
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', bottom: 0, width: '100%', maxHeight: '100%', borderTopWidth: 3, backgroundColor: colors.ground },
-  person: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE, paddingVertical: SPACE },
-  words: { flex: 1, paddingLeft: SPACE, gap: SPACE / 4 }
+  card: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    maxHeight: '100%',
+    borderTopWidth: 3,
+    backgroundColor: colors.ground
+  },
+  person: { flexDirection: 'row', alignItems: 'center', gap: 1.5 * SPACE, paddingLeft: 2 * SPACE, paddingVertical: SPACE },
+  words: { flex: 1, marginRight: -1.5 * SPACE, gap: SPACE / 4 }
 })

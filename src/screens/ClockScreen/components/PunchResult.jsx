@@ -16,7 +16,8 @@ const isRefused = (punch) => Boolean(punch) && (punch.geoStatus !== 'accepted' |
 /** The words for someone who is on the roll when the supervisor might think that they are not. */
 function surpriseOnRoll (direction, punch) {
   if (direction === 'out') return punch?.withoutOpenIn ? 'nowUnaccounted' : 'stillOnRoll'
-  return !punch || isRefused(punch) ? 'onRollAllTheSame' : null
+  if (!punch) return 'onRoll'
+  return isRefused(punch) ? 'onRollAllTheSame' : null
 }
 
 /** `outcome` is an answer of confirmPunch. */
@@ -31,7 +32,8 @@ export function PunchResult ({ outcome, site, onResult }) {
 
   const surprise = isOnRoll && surpriseOnRoll(direction, punch)
   const onRoll = surprise && rollNote(t(`clock.result.${surprise}`))
-  const offer = offersSeenOut && <SeenOutOffer key={employeeId} employeeId={employeeId} tunnelId={tunnelId} onResult={onResult} />
+  const offer = offersSeenOut &&
+    <SeenOutOffer key={employeeId} employeeId={employeeId} tunnelId={tunnelId} onResult={onResult} />
 
   if (!punch) {
     const who = { icon: DIRECTION_LOOKS[direction].icon, color: 'text', label: name }

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next'
 
+import { recordSighting } from '../../../store/roll'
 import { AditButton, AditFailure } from '../../../ui'
 import { useAttempt } from '../../hooks/useAttempt'
-import { useRecordSighting } from '../useRecordSighting'
+import { useSaveAndVibrate } from '../../hooks/useSaveAndVibrate'
 
 export function SeenOutOffer ({ employeeId, tunnelId, onResult }) {
   const { t } = useTranslation()
-  const recordSighting = useRecordSighting(onResult)
-  const { run, isBusy, error } = useAttempt(() =>
-    recordSighting({ tunnelId, person: { employeeId }, direction: 'out', reason: 'outRefused' }))
+  const saveAndVibrate = useSaveAndVibrate()
+  const { run, isBusy, error } = useAttempt(async () => {
+    const seenOut = recordSighting({ tunnelId, person: { employeeId }, direction: 'out', reason: 'outRefused' })
+    onResult({ tunnelId, sighting: await saveAndVibrate(seenOut) })
+  })
 
   return (
     <>

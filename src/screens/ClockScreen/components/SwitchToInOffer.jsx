@@ -16,6 +16,13 @@ export function SwitchToInOffer ({ onSwitch }) {
 }
 
 const styles = StyleSheet.create({
-  offer: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE, gap: SPACE, backgroundColor: colors.amberWash },
+  offer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 2 * SPACE,
+    paddingVertical: SPACE,
+    gap: SPACE,
+    backgroundColor: colors.amberWash
+  },
   button: { flexGrow: 1 }
 })

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { readClock } from '../../../store/time'
-import { colors, SPACE } from '../../../styles'
+import { colors, CORNER, SPACE } from '../../../styles'
 import { AditButton, AditIcon, AditRow, AditScreen, AditText } from '../../../ui'
 import { useStepBack } from '../../hooks/useStepBack'
 
@@ -15,17 +15,26 @@ export function ConsentStep ({ employee, onConsent, onBack }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const [agrees, setAgrees] = useState(false)
-  const consent = t('enrolment.consent', { name: employee.fullName })
   const start = () => onConsent(toInstant(dispatch(readClock())))
   useStepBack(onBack)
 
+  const footer = (
+    <>
+      <AditRow
+        role='checkbox'
+        aria-label={t('enrolment.consent')}
+        aria-checked={agrees}
+        title={t('enrolment.consent')}
+        right={<AditIcon name={agrees ? 'checkbox-marked' : 'checkbox-blank-outline'} color='amber' size={40} />}
+        style={styles.consent}
+        onPress={() => setAgrees(!agrees)}
+      />
+      <AditButton main label={t('enrolment.start')} disabled={!agrees} onPress={start} />
+    </>
+  )
+
   return (
-    <AditScreen
-      title={employee.fullName}
-      subtitle={employee.number}
-      onBack={onBack}
-      footer={<AditButton main label={t('enrolment.start')} disabled={!agrees} onPress={start} />}
-    >
+    <AditScreen title={employee.fullName} subtitle={employee.number} onBack={onBack} footer={footer}>
       <View style={styles.preparations}>
         {Object.entries(PREPARATIONS).map(([name, icon]) => (
           <View key={name} style={styles.preparation}>
@@ -35,22 +44,22 @@ export function ConsentStep ({ employee, onConsent, onBack }) {
         ))}
       </View>
       <AditText color='quiet'>{t('enrolment.whatIsKept')}</AditText>
-      <AditRow
-        role='checkbox'
-        aria-label={consent}
-        aria-checked={agrees}
-        title={consent}
-        right={<AditIcon name={agrees ? 'checkbox-marked' : 'checkbox-blank-outline'} color='amber' size={40} />}
-        style={styles.consent}
-        onPress={() => setAgrees(!agrees)}
-      />
     </AditScreen>
   )
 }
 
 const styles = StyleSheet.create({
-  preparations: { flexGrow: 1, justifyContent: 'center', gap: 2 * SPACE },
-  preparation: { flexDirection: 'row', alignItems: 'center', gap: 2 * SPACE },
+  preparations: { flexGrow: 1, gap: SPACE / 2 },
+  preparation: {
+    flexGrow: 1,
+    maxHeight: 12 * SPACE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2 * SPACE,
+    paddingHorizontal: 2 * SPACE,
+    borderRadius: CORNER,
+    backgroundColor: colors.panel
+  },
   words: { flex: 1 },
   consent: { borderWidth: 1, borderColor: colors.outline }
 })

@@ -11,13 +11,16 @@ const TIME_TO_TURN_BACK_MS = 30 * SECOND
 /** Saves a punch and answers with it, or answers null for "Already clocked". */
 export const clockPerson = ({ employeeId, tunnelId, direction, matchScore }) => saveRecords((save) => {
   const { state, at, account, make } = save
-  const punch = { employeeId, tunnelId, direction, at, ...selectPunchPlace(state, tunnelId), matchScore, capturedBy: account.id }
+  const place = selectPunchPlace(state, tunnelId)
+  const punch = { employeeId, tunnelId, direction, at, ...place, matchScore, capturedBy: account.id }
   const { openEntries } = selectStanding(state, tunnelId, employeeId)
 
   if (selectRecordsOfPerson(state, 'punches', employeeId).some((earlier) => repeats(punch, earlier))) {
     // The punch is ignored, but someone who went back in must still be on the roll.
     const hasJustGoneIn = openEntries.some((entry) => Math.abs(Date.parse(at) - entry.time) < TIME_TO_TURN_BACK_MS)
-    if (direction === 'in' && !hasJustGoneIn) makeSighting(save, { tunnelId, person: { employeeId }, direction, reason: 'alreadyClocked' })
+    if (direction === 'in' && !hasJustGoneIn) {
+      makeSighting(save, { tunnelId, person: { employeeId }, direction, reason: 'alreadyClocked' })
+    }
     return null
   }
 

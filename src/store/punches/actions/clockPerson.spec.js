@@ -3,9 +3,9 @@ import fc from 'fast-check'
 
 import { signedInHandset } from '../../../../test/acceptance/harness'
 import { ana, AT_THE_PORTAL, OUTSIDE_BY_500_M, supervisor, tunnelA, tunnelB } from '../../../../test/fakeServer'
+import { watchPosition } from '../../location'
 import { selectRecords } from '../../records'
 import { selectStanding } from '../../roll'
-import { watchPosition } from '../../location'
 import { clockPerson } from './clockPerson'
 
 let store, world
