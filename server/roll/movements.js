@@ -2,7 +2,7 @@ import { toInstant } from '@adit/rules'
 
 import { empty, raw, sql } from '../database/index.js'
 
-const SHARED_COLUMNS = sql`id, tunnel_id, employee_id, handset_id, sequence, closes, time_in_doubt, received_at`
+const SHARED_COLUMNS = sql`id, tunnel_id, employee_id, handset_id, sequence, closes, time_in_doubt, flags, received_at`
 
 export const MOVEMENT_TABLES = [
   {
@@ -46,6 +46,6 @@ export async function readMovements (db, { tunnelId, since, until = Infinity, pe
   const visitIds = items.map(({ record }) => record.visitId).filter(Boolean)
   if (visitIds.length === 0) return items
   const visits = await db.rows(sql`
-    select id, out_at, out_received_at, signed_out_by, closes, time_in_doubt from visits where id = any(${visitIds})`)
+    select id, out_at, out_received_at, signed_out_by, closes, time_in_doubt, flags from visits where id = any(${visitIds})`)
   return [...items, ...visits.map((record) => ({ route: 'visits', record }))]
 }

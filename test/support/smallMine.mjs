@@ -49,6 +49,10 @@ export async function loadSmallMine (db) {
     southSupervisor: await addAccount('Bree Walsh', 'supervisor', { site: south })
   }
 
+  /** An empty tunnel at North, under the superintendent of Tunnel A. */
+  const addTunnel = () =>
+    add('tunnels', { siteId: north.id, name: `Tunnel ${randomUUID()}`, superintendentId: accounts.superintendentA.id })
+
   return {
     password,
     accounts,
@@ -63,6 +67,7 @@ export async function loadSmallMine (db) {
     ben: await addEmployee('Ben Okoro', { crew: drillers }),
     ines: await addEmployee('Inés Muñoz', { crew: fitters }),
     addEmployee,
-    addAccount
+    addAccount,
+    addTunnel
   }
 }
