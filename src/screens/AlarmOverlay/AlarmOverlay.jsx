@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { acknowledgeAlarms, selectRingingAlarms } from '../../store/roll'
 import { AlarmSheet } from './components/AlarmSheet'
+import { TapShield } from './components/TapShield'
 
 export function AlarmOverlay () {
   const dispatch = useDispatch()
@@ -13,7 +14,10 @@ export function AlarmOverlay () {
   const [unsaved, setUnsaved] = useState(null)
   const alarms = ringing.filter(({ id }) => !answeredIds.includes(id))
   const ids = alarms.map(({ id }) => id)
-  if (alarms.length === 0) return null
+
+  const [hasRung, setHasRung] = useState(false)
+  if (alarms.length === 0) return hasRung && <TapShield />
+  if (!hasRung) setHasRung(true)
 
   const silence = () => setAnsweredIds([...answeredIds, ...ids])
 

@@ -1,6 +1,7 @@
 export * from './BlastDialog'
 export * from './CallOutTimer'
 export * from './ClearFacts'
+export * from './JustOutRow'
 export * from './NameList'
 export * from './RefusalNotice'
 export * from './ReopenDialog'

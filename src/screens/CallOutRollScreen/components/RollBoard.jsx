@@ -63,6 +63,7 @@ export function RollBoard ({ callOut, isCovered, isTyping }) {
   function jumpTo (list) {
     search('')
     showList(list)
+    noteMove()
   }
 
   // Large text would leave no room for names under a summary that stays put, and so would the keyboard.

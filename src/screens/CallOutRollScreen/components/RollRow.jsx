@@ -7,9 +7,8 @@ import { useSelector } from 'react-redux'
 import { selectRecordsOfPerson } from '../../../store/records'
 import { markOut, selectStanding, undoMarkOut } from '../../../store/roll'
 import { selectMarkOutId } from '../../../store/roll/lists'
-import { colors } from '../../../styles'
-import { AditRow, AditStatus, useIsCramped } from '../../../ui'
-import { RollPersonRow, STRAY_TAP_MS, UndoButton } from '../../roll'
+import { AditStatus, useIsCramped } from '../../../ui'
+import { JustOutRow, RollPersonRow, STRAY_TAP_MS, UndoButton } from '../../roll'
 
 const selectIsRefused = (state, personId, rollEntryId) =>
   selectRecordsOfPerson(state, 'roll-entries', personId).some(({ id, syncError }) => id === rollEntryId && syncError)
@@ -54,13 +53,11 @@ export const RollRow = memo(function RollRow ({ tunnelId, callOutId, onSave, ...
   return (
     <View>
       <RollPersonRow row={row} aria-hidden />
-      <AditRow title={name} right={undoButton} style={styles.cover}>
-        <AditStatus icon='check-bold' color='text' label={t('roll.lists.confirmedOut')} />
-      </AditRow>
+      <JustOutRow name={name} right={undoButton} style={styles.cover} />
     </View>
   )
 })
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden', backgroundColor: colors.raised }
+  cover: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' }
 })

@@ -39,6 +39,10 @@ export function FaceMarkOut ({ callOut, onBack }) {
     }
   })
 
+  const mainAction = match && !isOnRoll && !isBusy
+    ? <AditButton main tone='outline' label={t('roll.face.next')} onPress={release} />
+    : <AditButton main tone='white' label={t('roll.face.confirm')} disabled={!match} busy={isBusy} onPress={confirm} />
+
   const summary = (
     <>
       <RollCounts callOut={callOut} />
@@ -52,15 +56,16 @@ export function FaceMarkOut ({ callOut, onBack }) {
       onBack={onBack}
       headerRight={<CallOutTimer callOut={callOut} style={styles.timer} />}
       scrolls={false}
-      footer={<AditButton main tone='white' label={t('roll.face.confirm')} disabled={!isOnRoll} busy={isBusy} onPress={confirm} />}
+      footer={mainAction}
     >
       {callOut.state === 'open' && <AditStripe />}
       <ScrollView contentContainerStyle={styles.content}>
         {!isCramped && summary}
         {hasNoFaces
           ? <AditEmptyState icon='face-recognition' title={t('roll.face.noFaces')} detail={t('roll.face.noFacesDetail')} />
-          : <FaceViewfinder hint={hint} onReading={onReading} style={styles.viewfinder} />}
-        {lastEmployeeId && !match && <LastMarkOut callOut={callOut} employeeId={lastEmployeeId} />}
+          : <FaceViewfinder hint={hint} onReading={onReading} style={[styles.viewfinder, isCramped && styles.tall]} />}
+        {/* The card lies over it, so it counts as newly appeared each time the card goes. */}
+        {lastEmployeeId && <LastMarkOut key={Boolean(match)} callOut={callOut} employeeId={lastEmployeeId} />}
         {isCramped && summary}
       </ScrollView>
       {match && (
@@ -79,5 +84,6 @@ export function FaceMarkOut ({ callOut, onBack }) {
 const styles = StyleSheet.create({
   timer: { paddingRight: 2 * SPACE },
   content: { flexGrow: 1 },
-  viewfinder: { margin: SPACE }
+  viewfinder: { margin: SPACE },
+  tall: { minHeight: 28 * SPACE }
 })

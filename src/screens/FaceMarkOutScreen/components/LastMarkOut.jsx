@@ -5,9 +5,9 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectPerson, undoMarkOut } from '../../../store/roll'
 import { selectMarkOutId } from '../../../store/roll/lists'
 import { SPACE } from '../../../styles'
-import { AditFailure, AditRow, AditStatus } from '../../../ui'
+import { AditFailure } from '../../../ui'
 import { useAttempt } from '../../hooks/useAttempt'
-import { UndoButton, useHasJustAppeared } from '../../roll'
+import { JustOutRow, UndoButton, useHasJustAppeared } from '../../roll'
 
 export function LastMarkOut ({ callOut, employeeId }) {
   const { t } = useTranslation()
@@ -22,9 +22,7 @@ export function LastMarkOut ({ callOut, employeeId }) {
   return (
     <View style={styles.last}>
       <AditFailure error={error} />
-      <AditRow title={name} right={<UndoButton name={name} disabled={hasJustAppeared} onPress={undo} />}>
-        <AditStatus aria-live='polite' icon='check-bold' color='text' label={t('roll.lists.confirmedOut')} />
-      </AditRow>
+      <JustOutRow name={name} right={<UndoButton name={name} disabled={hasJustAppeared} onPress={undo} />} />
     </View>
   )
 }

@@ -1,0 +1,128 @@
+import { after, before, describe, it } from 'node:test'
+import { expect } from 'expect'
+
+import { sql } from '../../server/database/index.js'
+import { openHandset, startStack } from './support/index.mjs'
+
+const tap = (handset, name, role = 'button') => handset.app.getByRole(role, { name }).click()
+const sees = (handset, text) => handset.app.getByText(text).filter({ visible: true }).waitFor()
+
+// One story: each step goes on from where the last one stopped.
+describe('a call-out with no signal', () => {
+  let stack, portal, superintendent
+
+  async function seeGoingIn (name) {
+    await tap(portal, 'Pick name')
+    await portal.app.getByRole('searchbox').fill(name)
+    await tap(portal, name)
+    await tap(portal, 'Seen going in')
+    await sees(portal, `${name} · Seen going in`)
+  }
+
+  before(async () => {
+    stack = await startStack()
+    portal = await openHandset(stack, { width: 320 })
+    await portal.signIn(2001)
+    await sees(portal, 'Online')
+    superintendent = await openHandset(stack)
+    await superintendent.signIn(1001)
+    await sees(superintendent, 'Online')
+
+    for (const handset of [portal, superintendent]) await handset.set({ flightMode: true })
+  })
+  after(() => stack?.stop())
+
+  it('at first misses a name that only the portal\'s handset holds', async () => {
+    await tap(portal, /^Clock/)
+    await tap(portal, /^Tunnel A/)
+    await seeGoingIn('Ana Ruvo')
+
+    await tap(superintendent, /^Call-outs/)
+    await tap(superintendent, 'Start call-out: Tunnel A')
+
+    await superintendent.button('Unaccounted 0').waitFor()
+    await sees(superintendent, 'Offline roll – may miss punches from other handsets')
+  })
+
+  it('refuses the code of another tunnel', async () => {
+    await portal.button('Back').click()
+    await tap(portal, /^Call-outs/)
+    await tap(portal, 'Hand-over: Tunnel B')
+
+    await superintendent.button('Back').click()
+    await tap(superintendent, 'Hand-over: Tunnel A')
+
+    await sees(superintendent, 'That code is for Tunnel B')
+  })
+
+  it('reads a whole shift from the full codes of a small screen, as they cycle', async () => {
+    await sees(portal, /^Code \d of [3-9]$/)
+
+    await superintendent.button('Back').click()
+    await tap(superintendent, 'Hand-over: Tunnel B')
+
+    await sees(superintendent, new RegExp(`^${portal.name} .* is heard$`))
+  })
+
+  it('gains the name from the pixels of the portal\'s code', async () => {
+    for (const handset of [portal, superintendent]) {
+      await handset.button('Back').click()
+      await tap(handset, 'Hand-over: Tunnel A')
+    }
+    await sees(superintendent, '1 new name on the roll')
+
+    await superintendent.button('Back').click()
+    await tap(superintendent, 'Open the roll: Tunnel A')
+
+    expect(await superintendent.button('Mark out: Ana Ruvo').textContent()).toMatch(/Face not recognised.*by Sipho Dube/)
+  })
+
+  it('is cleared over someone who went in after the scan', async () => {
+    await portal.reload()
+    await tap(portal, /^Clock/)
+    await seeGoingIn('Grace Harper')
+
+    for (const name of ['Mark out: Ana Ruvo', 'Clear tunnel', 'Confirm clear']) await tap(superintendent, name)
+
+    await sees(superintendent, 'Not uploaded yet')
+  })
+
+  it('rings the server\'s alarm on both handsets when signal returns, with her name alone', async () => {
+    await superintendent.set({ flightMode: false })
+    await superintendent.app.getByText('Not uploaded yet').first().waitFor({ state: 'detached' })
+    await portal.set({ flightMode: false })
+
+    for (const handset of [portal, superintendent]) {
+      const alarm = await handset.app.getByRole('dialog').filter({ hasText: 'Stop the blast' }).textContent()
+
+      expect(alarm).toMatch(/Inside Tunnel A when it was cleared.*Grace Harper/)
+      expect(alarm).not.toMatch(/Ana Ruvo/)
+      expect(await handset.vibrations()).toContain('alarm')
+    }
+  })
+
+  it('lets no double tap on Acknowledge through to the button behind it', async () => {
+    await superintendent.button('Acknowledge').dblclick({ delay: 100 })
+
+    expect(await superintendent.button('Reopen it').count()).toBe(0)
+  })
+
+  it('stops the alarm on the other handset too', async () => {
+    await portal.app.getByText('Stop the blast').waitFor({ state: 'detached' })
+  })
+
+  it('shows the clear as contested', async () => {
+    await sees(superintendent, /^Contested/)
+  })
+
+  it('leaves one row on the server for the entry that was handed over', async () => {
+    const rows = await stack.db.rows(sql`
+      select direction from sightings where employee_id = (select id from employees where full_name = 'Ana Ruvo')`)
+
+    expect(rows).toEqual([{ direction: 'in' }])
+  })
+
+  it('meets no error on either handset', () => {
+    expect([...portal.errors, ...superintendent.errors]).toEqual([])
+  })
+})
