@@ -1,11 +1,11 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import pLimit from 'p-limit'
-import { createMigrate, persistReducer, persistStore } from 'redux-persist'
+import { persistReducer, persistStore } from 'redux-persist'
 
 import { Failure } from '../tools/Failure'
 import { handsetSlice, nameNewHandset } from './handset'
 import { locationSlice } from './location'
-import { migrations, STORAGE_VERSION } from './migrations'
+import { migrate, STORAGE_VERSION } from './migrations'
 import { preferencesSlice } from './preferences'
 import { recordsSlice } from './records'
 import { runtimeSlice } from './runtime'
@@ -16,7 +16,8 @@ import { openVault } from './storage/vault'
 import { syncSlice, unreadableEntriesCounted } from './sync'
 import { clockSlice, timeSlice } from './time'
 
-const STORED_SLICES = [handsetSlice, sessionSlice, syncSlice, clockSlice, preferencesSlice, recordsSlice]
+const SMALL_SLICES = [handsetSlice, sessionSlice, syncSlice, clockSlice, preferencesSlice]
+const STORED_SLICES = [...SMALL_SLICES, recordsSlice]
 const PASSING_SLICES = [runtimeSlice, timeSlice, locationSlice]
 
 const persisted = (engine) => persistReducer({
@@ -29,13 +30,18 @@ const persisted = (engine) => persistReducer({
   timeout: 0
 }, combineSlices(...STORED_SLICES, ...PASSING_SLICES))
 
+function withEveryField (state) {
+  const slices = SMALL_SLICES.map((slice) => [slice.name, { ...slice.getInitialState(), ...state[slice.name] }])
+  return { ...state, ...Object.fromEntries(slices) }
+}
+
 /**
  * Reads and migrates what is stored, and only then makes the store. If either step fails, this rejects and nothing is
  * written. Left to do them itself, redux-persist would go on with an empty state and write that over the queue.
  */
 export async function openStore (device) {
   const { state: onDisk, unreadableCount } = await readStored(device)
-  const startingState = await createMigrate(migrations)(onDisk, STORAGE_VERSION)
+  const startingState = withEveryField(await migrate(onDisk))
   const engine = createStorageEngine(device.storage, { onDisk, startingState })
 
   let persistor
@@ -45,8 +51,11 @@ export async function openStore (device) {
     /** Resolves once the present state is on disk. */
     flush () {
       persistor.flush()
-      return engine.lastWrite().catch(() => { throw new Failure('notSaved') })
-    }
+      return engine.catchUp().catch(() => { throw new Failure('notSaved') })
+    },
+
+    /** For what should go on with a full disk. The next write that succeeds carries it. */
+    tryFlush: () => disk.flush().catch(() => {})
   }
 
   const extraArgument = { device, disk, vault: await openVault(device.keychain), syncInTurn: pLimit(1) }

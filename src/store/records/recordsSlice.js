@@ -18,6 +18,13 @@ const scannedCopiesOf = (items) => items
   .filter(({ route, record }) => mayBeAnEntry(route, record))
   .map(({ record }) => ({ route: HANDED_OVER, record, isReplaced: true }))
 
+/** What the server has not taken stays whole. Sent posts stay out of sight, except that a face is erased at once. */
+function leftWhenDropped (entry, { route }) {
+  if (!entry?.posts) return undefined
+  if (unsentPosts(entry).length > 0) return entry
+  return route === 'face-templates' ? undefined : { posts: entry.posts }
+}
+
 /** Every payload is a list of { route, record }. Those about posts also have the post's `sequence`. */
 export const recordsSlice = createSlice({
   name: 'records',
@@ -27,15 +34,13 @@ export const recordsSlice = createSlice({
     recordsReceived: (state, { payload }) => change(state, [...payload, ...scannedCopiesOf(payload)],
       (entry, { record, isReplaced }) => isReplaced ? undefined : { ...entry, stored: record }),
 
-    // What the server has not taken is never dropped this way.
-    recordsDropped: (state, { payload }) => change(state, payload,
-      (entry) => entry && unsentPosts(entry).length > 0 ? entry : undefined),
+    recordsDropped: (state, { payload }) => change(state, payload, leftWhenDropped),
 
     postsQueued: (state, { payload }) => change(state, payload,
       (entry, { sequence, record }) => ({ ...entry, posts: [...entry?.posts ?? [], { sequence, record, state: 'pending' }] })),
 
-    postsAnswered: (state, { payload }) => change(state, payload, (entry, { sequence, stored, error }) => stored
-      ? changePost(entry && { ...entry, stored }, sequence, { state: 'sent' })
+    postsAnswered: (state, { payload }) => change(state, payload, (entry, { sequence, stored, sentAt, error }) => stored
+      ? changePost(entry && { ...entry, stored }, sequence, { state: 'sent', sentAt })
       : changePost(entry, sequence, { state: 'failed', error })),
 
     postsRequeued: (state, { payload }) => change(state, payload,

@@ -6,7 +6,8 @@ import { NO_SHARDS, shardIndexOf } from './shards'
 
 export const selectShards = (state, route) => state.records[route] ?? NO_SHARDS
 
-export const recordsInShard = weakMapMemoize((shard, route) => Object.values(shard).map((entry) => recordOf(route, entry)))
+export const recordsInShard = weakMapMemoize((shard, route) =>
+  Object.values(shard).map((entry) => recordOf(route, entry)).filter(Boolean))
 
 const recordsInShards = weakMapMemoize((shards, route) => shards.flatMap((shard) => recordsInShard(shard, route)))
 

@@ -4,6 +4,7 @@ import { sessionEnded } from '../session/sessionSlice'
 
 function retryAtOnce (state) {
   state.setback = null
+  state.retryRequests++
   state.syncRequests++
 }
 
@@ -14,8 +15,9 @@ export const runtimeSlice = createSlice({
     isInForeground: true,
     // True once the feed has been read to its end, so "online" also means that the roll is whole. Null until it is asked.
     isOnline: null,
-    // Why uploads are waiting: { count, at, reason }, where count is of failures in a row.
+    // Why uploads are waiting: { count, at, reason, lastSequence }, where count is of failures in a row.
     setback: null,
+    retryRequests: 0,
     syncRequests: 0,
     prunedAt: 0,
     // When each handset made the hand-over that was last scanned whole, by tunnel id and then handset id.
@@ -45,8 +47,8 @@ export const runtimeSlice = createSlice({
     uploadSucceeded (state) {
       state.setback = null
     },
-    uploadSetBack (state, { payload: { at, reason } }) {
-      state.setback = { count: (state.setback?.count ?? 0) + 1, at, reason }
+    uploadSetBack (state, { payload }) {
+      state.setback = { ...payload, count: (state.setback?.count ?? 0) + 1 }
     },
     recordsPruned (state, { payload: now }) {
       state.prunedAt = now

@@ -7,7 +7,7 @@ export const OFFLINE_SESSION_MS = 7 * DAY
 
 const initialState = {
   accountId: null,
-  // Everyone who may sign in with no signal, by account id: { account, number, signedInAt, expiresAt, credentialVersion }.
+  // Everyone who may sign in with no signal, by account id: { account, number, signedInAt, expiresAt }.
   users: {},
   // Why the last session ended, unless the user ended it.
   endedBecause: null

@@ -1,5 +1,3 @@
-import pLimit from 'p-limit'
-
 import { changedEntries, REMOVED } from './storageEntries'
 
 /**
@@ -7,19 +5,33 @@ import { changedEntries, REMOVED } from './storageEntries'
  * write that succeeded, all or nothing.
  */
 export function createStorageEngine (storage, { onDisk, startingState }) {
-  const inTurn = pLimit(1)
-  let written = onDisk
-  let lastWrite = Promise.resolve()
+  let written = { state: onDisk, number: 0 }
+  let latest = written
+  let writing = null
+  // A write that reports an error may have gone through all the same. These entries would undo it.
+  let undoing = {}
 
-  async function write (state) {
-    const changed = changedEntries(written, state)
+  async function write (next) {
+    const changed = { ...undoing, ...changedEntries(written.state, next.state) }
     const keys = Object.keys(changed)
-    if (keys.length > 0) await storage.write(changed)
-    written = state
+    try {
+      if (keys.length > 0) await storage.write(changed)
+    } catch (error) {
+      Object.assign(undoing, changedEntries(next.state, written.state))
+      throw error
+    }
+    written = next
+    undoing = {}
 
     // Already gone as far as any reader is concerned, so a failure here loses nothing.
     const removedKeys = keys.filter((key) => changed[key] === REMOVED)
     if (removedKeys.length > 0) await storage.remove(removedKeys).catch(() => {})
+  }
+
+  /** A failure fails everyone who is waiting. Otherwise the next in line would write a save that is being taken back. */
+  async function catchUp () {
+    const { number } = latest
+    while (written.number < number) await (writing ??= write(latest).finally(() => { writing = null }))
   }
 
   return {
@@ -27,11 +39,11 @@ export function createStorageEngine (storage, { onDisk, startingState }) {
 
     async setItem (key, state) {
       // redux-persist reuses the object that it hands over.
-      lastWrite = inTurn(write, { ...state })
-      // It would only log a failure. Whoever needs to know asks lastWrite, and the next write carries the same changes.
-      await lastWrite.catch(() => {})
+      latest = { state: { ...state }, number: latest.number + 1 }
+      // It would only log a failure. Whoever needs to know calls catchUp, and the next write carries the same changes.
+      await catchUp().catch(() => {})
     },
 
-    lastWrite: () => lastWrite
+    catchUp
   }
 }

@@ -3,9 +3,14 @@ import { SECOND } from '@adit/rules'
 const USUAL_TIMEOUT_MS = 20 * SECOND
 const HEALTH_TIMEOUT_MS = 10 * SECOND
 
+function nullUnlessCutShort (error) {
+  if (error.name !== 'SyntaxError') throw error
+  return null
+}
+
 /**
- * Answers with { status, body, sentAt, answeredAt }, and never rejects. `status` is 0 when no answer came, and `body`
- * is null when the answer was cut short or is not JSON, as a Wi-Fi login page is not.
+ * Answers with { status, body, sentAt, answeredAt }, and never rejects. `status` is 0 when no whole answer came, and
+ * `body` is null when the answer is not JSON, as a Wi-Fi login page is not.
  */
 export async function callServer ({ network, clock }, url, { token, body, timeoutMs = USUAL_TIMEOUT_MS } = {}) {
   // React Native has no AbortSignal.timeout, and on Android fetch has no timeout of its own.
@@ -25,7 +30,7 @@ export async function callServer ({ network, clock }, url, { token, body, timeou
       signal: controller.signal
     })
     const answeredAt = clock.now()
-    return { status: response.status, body: await response.json().catch(() => null), sentAt, answeredAt }
+    return { status: response.status, body: await response.json().catch(nullUnlessCutShort), sentAt, answeredAt }
   } catch {
     return { status: 0, body: null }
   } finally {

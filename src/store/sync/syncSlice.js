@@ -28,6 +28,7 @@ export const syncSlice = createSlice({
       // If what was lost came from the server, a fresh download brings it back.
       if (count > state.unreadableCount) state.cursor = null
       state.unreadableCount = count
+      state.acknowledgedUnreadableCount = Math.min(state.acknowledgedUnreadableCount, count)
     },
     unreadableEntriesAcknowledged (state) {
       state.acknowledgedUnreadableCount = state.unreadableCount
@@ -41,4 +42,4 @@ export const {
 
 export const selectServerUrl = (state) => state.sync.serverUrl
 export const selectLastSyncAt = (state) => state.sync.lastSyncAt
-export const selectNewUnreadableCount = ({ sync }) => Math.max(0, sync.unreadableCount - sync.acknowledgedUnreadableCount)
+export const selectNewUnreadableCount = ({ sync }) => sync.unreadableCount - sync.acknowledgedUnreadableCount

@@ -4,7 +4,9 @@ import { handsetIdentified } from '../handsetSlice'
 
 export const nameNewHandset = () => (dispatch, getState, { device }) => {
   const state = getState()
-  if (state.handset.id) return
+  const { handset, clock } = state
+  const lastSequence = Math.max(selectLastSequence(state), clock.checkedAtSequence)
+  if (handset.id && handset.secret && handset.sequence >= lastSequence) return
 
   const id = newUuid(device.crypto)
   dispatch(handsetIdentified({
@@ -13,6 +15,6 @@ export const nameNewHandset = () => (dispatch, getState, { device }) => {
     // A mine buys its phones by the box, so the model alone would name them all.
     name: `${device.name} ${id.slice(0, 4).toUpperCase()}`,
     // Above zero only when the old identity was unreadable. The queue must stay in order even then.
-    sequence: Math.max(selectLastSequence(state), state.clock.checkedAtSequence)
+    sequence: lastSequence
   }))
 }

@@ -42,6 +42,7 @@ export const saveRecords = (build) => (dispatch, getState, { device, disk }) => 
     await disk.flush()
   } catch (failure) {
     dispatch(postsDiscarded(posts))
+    await disk.tryFlush()
     throw failure
   }
 

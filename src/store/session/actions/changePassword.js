@@ -4,7 +4,7 @@ import { isRefusal, isSuccess } from '../../sync/callServer'
 import { makePasswordCheck } from '../passwordCheck'
 import { selectUser, userRemembered } from '../sessionSlice'
 
-export const changePassword = ({ currentPassword, newPassword }) => async (dispatch, getState, { device, vault }) => {
+export const changePassword = ({ currentPassword, newPassword }) => async (dispatch, getState, { device, disk, vault }) => {
   const user = selectUser(getState())
   const answer = await dispatch(callAsUser('/auth/password', { body: { currentPassword, newPassword } }))
   const { code, message, credentialVersion } = answer.body ?? {}
@@ -15,6 +15,7 @@ export const changePassword = ({ currentPassword, newPassword }) => async (dispa
 
   const { id } = user.account
   const passwordCheck = await makePasswordCheck(device.crypto, newPassword)
-  await vault.change(({ users }) => ({ users: { ...users, [id]: { ...users[id], passwordCheck } } }))
-  dispatch(userRemembered({ ...user, credentialVersion, account: { ...user.account, credentialVersion } }))
+  await vault.change(({ users }) => ({ users: { ...users, [id]: { ...users[id], passwordCheck, credentialVersion } } }))
+  dispatch(userRemembered({ ...user, account: { ...user.account, credentialVersion } }))
+  await disk.tryFlush()
 }

@@ -1,9 +1,10 @@
-import { recordsDropped, selectItems } from '../../records'
+import { postsDiscarded, recordsDropped, selectItems, selectPosts } from '../../records'
 import { readClock, selectCurrentTime } from '../../time'
 import { hasLapsed, selectSessionEndTime, sessionEnded, usersForgotten } from '../sessionSlice'
+import { refetchLockedTemplates } from './refetchLockedTemplates'
 
 /** Takes out of the keychain the secrets of everyone whom the handset no longer knows. */
-const tidyVault = () => async (dispatch, getState, { vault }) => {
+export const tidyVault = () => async (dispatch, getState, { vault }) => {
   const isKnown = ([accountId]) => accountId in getState().session.users
   if (Object.entries(vault.secrets().users).every(isKnown)) return
   await vault.change(({ users }) => ({ users: Object.fromEntries(Object.entries(users).filter(isKnown)) }))
@@ -21,11 +22,13 @@ export const forgetLapsedUsers = () => async (dispatch, getState) => {
 }
 
 /** A revoked handset is in the wrong hands. It keeps only what the server has not yet had. */
-export const wipeRevokedHandset = () => (dispatch, getState) => {
+export const wipeRevokedHandset = () => async (dispatch, getState, { disk }) => {
   const state = getState()
   dispatch(sessionEnded('handsetRevoked'))
   dispatch(recordsDropped(selectItems(state, Object.keys(state.records))))
-  return dispatch(forgetUsers(Object.keys(state.session.users)))
+  dispatch(postsDiscarded(selectPosts(state, 'sent')))
+  await dispatch(forgetUsers(Object.keys(state.session.users)))
+  await disk.tryFlush()
 }
 
 /** The server answered 401 to this account's token. The queue stays. */
@@ -41,7 +44,7 @@ export const endSessionIfExpired = () => (dispatch, getState) => {
 }
 
 /** At start: goes on with the stored session only if it is in date, and its token and its server's address could be read. */
-export const resumeSession = () => (dispatch, getState, { vault }) => {
+export const resumeSession = () => async (dispatch, getState, { vault }) => {
   const { session: { accountId }, sync: { serverUrl } } = getState()
   if (accountId && !vault.secrets().users[accountId]) dispatch(sessionEnded('keychain'))
   if (accountId && !serverUrl) dispatch(sessionEnded())
@@ -49,7 +52,8 @@ export const resumeSession = () => (dispatch, getState, { vault }) => {
   dispatch(readClock())
   dispatch(endSessionIfExpired())
   // On iOS the keychain outlives the app, so a new install may find an old one's tokens.
-  return dispatch(tidyVault())
+  await dispatch(tidyVault())
+  if (getState().session.accountId) await dispatch(refetchLockedTemplates())
 }
 
 /** The token stays in the keychain, so that the user can sign in again with no signal and still sync afterwards. */

@@ -27,26 +27,27 @@ const packByRoute = ({ pack, account }) => ({
 })
 
 const startSession = (signedIn, { employeeNumber, password }) => async (dispatch, getState, extra) => {
-  const { device: { crypto }, vault } = extra
+  const { device: { crypto }, disk, vault } = extra
   const { account, accessToken, expiresAt, serverTime, cursor } = signedIn
 
   const passwordCheck = await makePasswordCheck(crypto, password)
   await vault.change(({ templateKey, users }) => ({
     templateKey: templateKey ?? randomBase64(crypto, 32),
-    users: { ...users, [account.id]: { accessToken, passwordCheck } }
+    users: { ...users, [account.id]: { accessToken, passwordCheck, credentialVersion: account.credentialVersion } }
   }))
 
   const pack = packByRoute(signedIn)
   const changes = await sealChanges(extra, Object.keys(pack).flatMap((route) => pack[route].map((record) => ({ route, record }))))
   dispatch(takeChanges(changes))
-  dispatch(dropRecordsNotSent(Object.keys(pack), new Set(changes.map(({ record }) => record.id))))
+  const sentIds = new Set(changes.map(({ record }) => record.id))
+  dispatch(dropRecordsNotSent({ routes: Object.keys(pack), sentIds }, serverTime))
   dispatch(cursorMoved(cursor))
 
-  const { credentialVersion } = account
-  dispatch(userRemembered({ account, number: employeeNumber, signedInAt: serverTime, expiresAt, credentialVersion }))
+  dispatch(userRemembered({ account, number: employeeNumber, signedInAt: serverTime, expiresAt }))
   dispatch(sessionStarted(account.id))
   // A post may have been refused only because its maker was not known to have used this handset.
   dispatch(requeueFailedPosts())
+  await disk.tryFlush()
 }
 
 const explainRefusal = ({ status, body }, credentials) => async (dispatch) => {
@@ -54,7 +55,8 @@ const explainRefusal = ({ status, body }, credentials) => async (dispatch) => {
     await dispatch(wipeRevokedHandset())
     return new Failure('handsetRevoked')
   }
-  if (status !== 401 && status !== 403) return new Failure('signInRefused', { message: body?.message ?? status })
+  const isAboutTheAccount = (status === 401 || status === 403) && body?.code !== 'wrongHandsetSecret'
+  if (!isAboutTheAccount) return new Failure('signInRefused', { message: body?.message ?? status })
 
   // What the server has just refused must not work offline either.
   const { user, isRightPassword } = await dispatch(recogniseUser(credentials))

@@ -1,6 +1,7 @@
 import { Failure } from '../../../tools/Failure'
 import { readServerAddress } from '../../../tools/serverAddress'
 import { selectQueue } from '../../records'
+import { tidyVault } from '../../session/actions/endSession'
 import { askHealth, isFromServer } from '../callServer'
 import { selectServerUrl, serverChosen } from '../syncSlice'
 
@@ -10,11 +11,17 @@ export const chooseServer = (typed) => async (dispatch, getState, { device, disk
   const current = selectServerUrl(getState())
   const isAnotherServer = current !== null && current !== serverUrl
 
-  const count = selectQueue(getState()).length
-  if (isAnotherServer && count > 0) throw new Failure('queueNotEmpty', { count, current })
+  function requireEmptyQueue () {
+    const count = selectQueue(getState()).length
+    if (isAnotherServer && count > 0) throw new Failure('queueNotEmpty', { count, current })
+  }
 
+  requireEmptyQueue()
   if (!isFromServer(await askHealth(device, serverUrl))) throw new Failure('serverNotReachable')
+  // A round that was still under way may have learnt of a restore, and queued its posts again.
+  requireEmptyQueue()
 
   if (serverUrl !== current) dispatch(serverChosen({ serverUrl, isAnotherServer }))
   await disk.flush()
+  await dispatch(tidyVault())
 }

@@ -2,11 +2,11 @@ import {
   clocksCrews, finishedTrips, HANDED_OVER, HANDSET_KEEPS_MS, HOUR, personIdOf, rollEndTime, timeOfRecord
 } from '@adit/rules'
 
-import { recordsDropped, selectItems, selectQueue, selectRecords } from '../../records'
+import { postsDiscarded, recordsDropped, selectItems, selectPosts, selectQueue, selectRecords } from '../../records'
 import { ROLL_ROUTES } from '../../records/shards'
 import { selectStanding } from '../../roll/standings'
 import { recordsPruned } from '../../runtime'
-import { selectCurrentTime } from '../../time'
+import { selectLastSyncAt } from '../syncSlice'
 
 const itemsWhere = (state, route, isUnneeded) => selectItems(state, [route]).filter(({ record }) => isUnneeded(record))
 
@@ -38,16 +38,19 @@ const answeredAlarms = (state, before) => itemsWhere(state, 'alarms', (alarm) =>
 
 function unusedTemplates (state) {
   const hasUse = Object.values(state.session.users).some((user) => clocksCrews(user.account))
-  return itemsWhere(state, 'face-templates', (template) => !hasUse || template.retiredAt)
+  const mayBeSentAgain = (template) => Boolean(template.syncState)
+  return itemsWhere(state, 'face-templates', (template) => template.retiredAt || !(hasUse || mayBeSentAgain(template)))
 }
 
 // In this order, because each may free what the next one looks at.
 const FINDERS = [closedHandOvers, finishedMovements, endedVisits, endedCallOuts, answeredAlarms, unusedTemplates]
 
-/** Once an hour, drops the uploaded records that no screen and no roll needs. An open entry is never among them. */
+/** Once in each of the server's hours, drops the uploaded records that no screen and no roll needs. Never an open entry. */
 export const pruneRecords = () => (dispatch, getState) => {
-  const now = selectCurrentTime(getState())
+  const now = Date.parse(selectLastSyncAt(getState()))
   if (now - getState().runtime.prunedAt < HOUR) return
+
+  dispatch(postsDiscarded(selectPosts(getState(), 'sent').filter((post) => post.sentAt < now - HANDSET_KEEPS_MS)))
 
   const running = selectRecords(getState(), 'call-outs').filter((callOut) => callOut.state === 'open')
   const before = Math.min(now - HANDSET_KEEPS_MS, ...running.map((callOut) => Date.parse(callOut.startedAt)))

@@ -1,14 +1,17 @@
 import { sealChanges } from '../../faces/sealing'
 import { selectQueueCounts } from '../../records'
 import { serverHeard, syncRequested } from '../../runtime'
-import { caughtUp, cursorMoved } from '../syncSlice'
+import { caughtUp, cursorMoved, selectNewUnreadableCount } from '../syncSlice'
 import { callAsUser } from './callAsUser'
 import { noteContact } from './noteContact'
 import { dropRecordsNotSent, takeChanges } from './takeChanges'
 
 function feedPath (state, cursor) {
   const { pending, failed, entries } = selectQueueCounts(state)
-  return `/changes?cursor=${encodeURIComponent(cursor ?? '')}&pending=${entries}&queued=${pending + failed}`
+  // What could not be read may have been an entry, so the handset is not "heard" until its user has been told.
+  const unreadable = selectNewUnreadableCount(state)
+  const counts = `pending=${entries + unreadable}&queued=${pending + failed + unreadable}`
+  return `/changes?cursor=${encodeURIComponent(cursor ?? '')}&${counts}`
 }
 
 /** Reads the feed to its end. True if the handset then has all that the server has for it. */
@@ -34,7 +37,7 @@ export const pullChanges = () => async (dispatch, getState, extra) => {
     if (page.replaces?.length > 0) replacing = { routes: page.replaces, sentIds: new Set() }
     for (const { record } of changes) replacing?.sentIds.add(record.id)
     dispatch(takeChanges(changes))
-    if (replacing && !page.more) dispatch(dropRecordsNotSent(replacing.routes, replacing.sentIds))
+    if (replacing && !page.more) dispatch(dropRecordsNotSent(replacing, page.serverTime))
 
     // A whole download that is cut short must start again, or nobody would know what it left out.
     cursor = page.cursor

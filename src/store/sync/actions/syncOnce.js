@@ -12,23 +12,30 @@ import { pullChanges } from './pullChanges'
 import { reasonToWait } from './sendPosts'
 import { uploadBatch } from './uploadBatch'
 
+const tryUpload = () => async (dispatch, getState, { device }) => {
+  const { runtime, handset } = getState()
+
+  // The server's time comes first, to learn whether the dates about to be sent can be trusted.
+  const health = await askHealth(device, selectServerUrl(getState()))
+  const isReached = dispatch(noteContact(health))
+  const reason = isReached ? await dispatch(uploadBatch()) : reasonToWait(health)
+
+  // A retry that was asked for while this try hung is still to be made at once.
+  const isRetryDue = getState().runtime.retryRequests !== runtime.retryRequests
+  if (reason && !isRetryDue) dispatch(uploadSetBack({ at: device.clock.now(), reason, lastSequence: handset.sequence }))
+  return isReached
+}
+
 /**
  * One round: the oldest pending posts go up, unless they are backing off, and the feed comes down.
  * Rounds take turns. True if the handset then has all that the server has for it.
  */
-export const syncOnce = () => (dispatch, getState, { device, syncInTurn }) => syncInTurn(async () => {
+export const syncOnce = () => (dispatch, getState, { syncInTurn }) => syncInTurn(async () => {
   if (!selectAccount(getState())) return false
   dispatch(readClock())
 
-  if (selectQueueCounts(getState()).pending > 0 && selectWaitBeforeUpload(getState()) === 0) {
-    // The server's time comes first, to learn whether the dates about to be sent can be trusted.
-    const health = await askHealth(device, selectServerUrl(getState()))
-    if (!dispatch(noteContact(health))) {
-      dispatch(uploadSetBack({ at: device.clock.now(), reason: reasonToWait(health) }))
-      return false
-    }
-    await dispatch(uploadBatch())
-  }
+  const isUploadDue = selectQueueCounts(getState()).pending > 0 && selectWaitBeforeUpload(getState()) === 0
+  if (isUploadDue && !await dispatch(tryUpload())) return false
 
   if (!selectAccount(getState()) || !await dispatch(pullChanges())) return false
   // Only now is the time sure enough to throw anything away by.

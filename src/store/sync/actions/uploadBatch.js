@@ -2,11 +2,18 @@ import { LIMITS } from '@adit/rules'
 
 import { sealRecord, unsealRecord } from '../../faces/sealing'
 import { postsAnswered, selectPosts, selectQueueCounts } from '../../records'
-import { syncRequested, uploadSetBack, uploadSucceeded } from '../../runtime'
+import { selectSetback, syncRequested, uploadSucceeded } from '../../runtime'
+import { selectCurrentTime } from '../../time'
 import { sendPosts } from './sendPosts'
 
 // Small enough to cross a weak link within the upload's timeout.
 const BATCH_CHARACTERS = 300_000
+
+/** A link may be weaker still, so each try that gets no answer makes the next batch smaller. */
+function selectBatchCharacters (state) {
+  const setback = selectSetback(state)
+  return setback?.reason === 'noAnswer' ? BATCH_CHARACTERS / 4 ** setback.count : BATCH_CHARACTERS
+}
 
 function selectNextBatch (state) {
   // A post waits until the clock that dated it has been compared with the server's, so it never arrives falsely trusted.
@@ -16,13 +23,17 @@ function selectNextBatch (state) {
   let characters = 0
   for (const post of ready.slice(0, LIMITS.batchItems)) {
     characters += JSON.stringify(post.record).length
-    if (batch.length > 0 && characters > BATCH_CHARACTERS) break
+    if (batch.length > 0 && characters > selectBatchCharacters(state)) break
     batch.push(post)
   }
   return batch
 }
 
-/** Uploads the oldest pending posts, and asks for another round if more are waiting. */
+/** Sending a post again renews its time only if the server had lost the record. */
+const selectSentAt = (state, post, stored) =>
+  Math.max(post.sentAt ?? selectCurrentTime(state), Date.parse(stored.receivedAt) || 0)
+
+/** Uploads the oldest pending posts. Answers with the reason to wait, or else asks for a round for the rest. */
 export const uploadBatch = () => async (dispatch, getState, extra) => {
   // In the disk's turn, so that no post is sent whose write may yet fail.
   const batch = await extra.disk.inTurn(() => selectNextBatch(getState()))
@@ -34,12 +45,15 @@ export const uploadBatch = () => async (dispatch, getState, extra) => {
   const answered = opened.filter(({ record }) => !record).map(({ post }) => ({ ...post, error: { code: 'keyLost' } }))
   for (const [index, { stored, error }] of verdicts.entries()) {
     const { post, record } = sendable[index]
-    if (stored) answered.push({ ...post, stored: await sealRecord(extra, { ...record, ...stored }) })
     if (error) answered.push({ ...post, error })
+    if (!stored) continue
+    const sentAt = selectSentAt(getState(), post, stored)
+    answered.push({ ...post, sentAt, stored: await sealRecord(extra, { ...record, ...stored }) })
   }
   dispatch(postsAnswered(answered))
 
   const reason = verdicts.find((verdict) => verdict.setback)?.setback
-  dispatch(reason ? uploadSetBack({ at: extra.device.clock.now(), reason }) : uploadSucceeded())
+  if (!reason || answered.length > 0) dispatch(uploadSucceeded())
   if (!reason && answered.length > 0 && selectQueueCounts(getState()).pending > 0) dispatch(syncRequested())
+  return reason
 }
