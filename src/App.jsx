@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { PaperProvider, Portal } from 'react-native-paper'
 
 import { i18n } from './i18n'
+import { AlarmOverlay } from './screens/AlarmOverlay'
 import { CrashGuard } from './screens/components/CrashGuard'
 import { DeviceContext } from './screens/hooks/useDevice'
 import { ScreenStack } from './ScreenStack'
@@ -26,6 +27,7 @@ export function App ({ device }) {
                   <Portal.Host>
                     <ScreenStack />
                   </Portal.Host>
+                  <AlarmOverlay />
                 </CrashGuard>
               </StoreGate>
             </PaperProvider>
