@@ -43,7 +43,7 @@ export function LeaveScreen ({ navigation }) {
       </View>
       <AditTextInput label={t('leave.reason')} enterKeyHint='done' maxLength={LIMITS.reasonLength} {...form.field('reason')} />
       <View {...part('requests')}>
-        <RequestList filedId={filedId} />
+        <RequestList filedId={filedId} isFormBlank={!form.isBegun} />
       </View>
       <UnsavedWorkGuard hasUnsavedWork={form.isBegun} />
     </AditScreen>

@@ -32,10 +32,14 @@ export function VisitScreen ({ navigation, route }) {
   const isOnSite = !visit.outAt
   const canStayLonger = startOfExtension(visit, now) < latestDeparture(visit)
 
-  // "Sign out" lies where its dialog has "Cancel", so a double tap signs nobody out.
   const footer = isOnSite && (
     <>
-      <AditButton icon='logout' label={t('visitors.signOut')} onPress={() => setDialog('signOut')} />
+      <AditButton
+        icon='logout'
+        label={t('visitors.signOut')}
+        aria-label={t('visitors.signOutLabel', { name: visit.name })}
+        onPress={() => setDialog('signOut')}
+      />
       <AditButton main label={t('visitors.extend')} disabled={!canStayLonger} onPress={() => setDialog('extend')} />
     </>
   )

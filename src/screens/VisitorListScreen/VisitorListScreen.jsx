@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 
+import { joinDetails } from '../../i18n'
+import { selectOwnSites } from '../../store/roster'
 import { selectIsOnline } from '../../store/runtime'
 import { selectOverstayedVisits, selectVisitsOnSite } from '../../store/visits'
 import { SPACE } from '../../styles'
@@ -19,6 +21,7 @@ export function VisitorListScreen ({ navigation }) {
   const { width } = useWindowDimensions()
   const onSite = useSelector(selectVisitsOnSite)
   const overstayed = useSelector(selectOverstayedVisits, shallowEqual)
+  const sites = useSelector(selectOwnSites)
   const isOffline = useSelector(selectIsOnline) === false
   const [query, setQuery] = useState(null)
   const [leavingVisit, setLeavingVisit] = useState(null)
@@ -37,7 +40,7 @@ export function VisitorListScreen ({ navigation }) {
   return (
     <AditScreen
       title={t('visitors.title')}
-      subtitle={isOffline && t('visitors.offline')}
+      subtitle={joinDetails(isOffline && t('sync.offline'), ...sites.map(({ name }) => name))}
       onBack={() => navigation.goBack()}
       headerRight={searchButton}
       scrolls={false}

@@ -109,7 +109,11 @@ export function VisitorSignInScreen ({ navigation }) {
       </View>
       {isExternal && (
         <View {...part('signatureSvg')}>
-          <SignatureField error={errors.signatureSvg} onChange={(signatureSvg) => change({ signatureSvg })} onDrawingChange={setIsDrawing} />
+          <SignatureField
+            error={errors.signatureSvg}
+            onChange={(signatureSvg) => change({ signatureSvg })}
+            onDrawingChange={setIsDrawing}
+          />
         </View>
       )}
       <UnsavedWorkGuard hasUnsavedWork={form.isBegun && !newVisitId} />

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -34,6 +34,11 @@ export function RosterPicker ({ employees, onPick, Status, header, autoFocus }) 
     return () => clearTimeout(timer)
   }, [employees])
 
+  // The same function from key to key, so that a letter shows in the box without waiting for any row.
+  const renderRow = useCallback(({ item }) => (
+    <EmployeeRow employee={item} onPress={() => onPick(item)}>{Status && <Status employee={item} />}</EmployeeRow>
+  ), [onPick, Status])
+
   function search (text) {
     setQuery(text)
     setShownCount(PAGE_SIZE)
@@ -50,9 +55,7 @@ export function RosterPicker ({ employees, onPick, Status, header, autoFocus }) 
         data={shown}
         onEndReached={() => setShownCount(shown.length + PAGE_SIZE)}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <EmployeeRow employee={item} onPress={() => onPick(item)}>{Status && <Status employee={item} />}</EmployeeRow>
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={settledQuery ? null : header}
         ListEmptyComponent={
           <AditEmptyState icon='account-search' title={t(`common.roster.${whyEmpty}`)} detail={t(`common.roster.${whyEmpty}Advice`)} />

@@ -4,31 +4,30 @@ import { useDispatch, useSelector } from 'react-redux'
 import { joinDetails } from '../../i18n'
 import { selectTunnelOfVisitor, signVisitorOut } from '../../store/visits'
 import { AditNotice, AditText } from '../../ui'
-import { ConfirmDialog } from '../components/ConfirmDialog'
-import { useDevice } from '../hooks/useDevice'
+import { BlastDialog } from '../roll'
 
+/** A sign-out takes a name off the blast roll for good, so it is asked about with the same care. */
 export function SignOutDialog ({ visit, onSignedOut, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { haptics } = useDevice()
   const tunnel = useSelector((state) => selectTunnelOfVisitor(state, visit.id))
 
   async function signOut () {
     await dispatch(signVisitorOut(visit.id))
-    haptics.saved()
-    onSignedOut?.()
+    onSignedOut()
   }
 
   return (
-    <ConfirmDialog
+    <BlastDialog
       title={t('visitors.signOutTitle', { name: visit.name })}
-      detail={t('visitors.signOutDetail')}
-      confirmLabel={t('visitors.signOut')}
+      confirmLabel={t('visitors.confirmSignOut')}
+      declineLabel={t('common.cancel')}
       onConfirm={signOut}
       onClose={onClose}
     >
-      <AditText variant='strong'>{joinDetails(visit.company, visit.vehicle)}</AditText>
       {tunnel && <AditNotice tone='danger' title={t('visitors.underground', { tunnel: tunnel.name })} />}
-    </ConfirmDialog>
+      <AditText variant='strong'>{joinDetails(visit.company, visit.vehicle)}</AditText>
+      <AditText color='quiet'>{t('visitors.signOutDetail')}</AditText>
+    </BlastDialog>
   )
 }

@@ -21,6 +21,7 @@ export function DateFields ({ dates, error, onChange }) {
   const today = useSelector((state) => dayOf(selectCurrentTime(state)))
   const [openField, setOpenField] = useState(null)
   const count = dates.startDate && dates.endDate ? countDays(dates) : 0
+  const summary = count > 0 && joinDetails(formatDays(dates), t('leave.days', { count }))
 
   function pick (date) {
     setOpenField(null)
@@ -44,7 +45,7 @@ export function DateFields ({ dates, error, onChange }) {
       </View>
       {error
         ? <AditStatus role='alert' aria-live='polite' icon='alert-circle' color='red' label={error} />
-        : count > 0 && <AditText variant='detail' color='quiet'>{joinDetails(formatDays(dates), t('leave.days', { count }))}</AditText>}
+        : summary && <AditText variant='detail' color='quiet'>{summary}</AditText>}
       {openField && (
         <DateTimePicker
           mode='date'

@@ -12,7 +12,7 @@ import { RequestRow } from './RequestRow'
 const PAGE_SIZE = 20
 
 /** The request that was just filed, `filedId`, leads the list. Typing in the form above does not render it again. */
-export const RequestList = memo(function RequestList ({ filedId }) {
+export const RequestList = memo(function RequestList ({ filedId, isFormBlank }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const requests = useSelector(selectLeaveRequests)
@@ -25,15 +25,17 @@ export const RequestList = memo(function RequestList ({ filedId }) {
   return (
     <View style={styles.list}>
       <AditText variant='title' role='heading'>{t('leave.requests')}</AditText>
-      {filed.some(mayBeWithdrawn) && <AditNotice tone='done' title={t('leave.saved')} />}
+      {isFormBlank && filed.some(mayBeWithdrawn) && <AditNotice tone='done' title={t('leave.saved')} />}
       {requests.length === 0 && <AditEmptyState icon='calendar-range' title={t('leave.empty')} detail={t('leave.emptyDetail')} />}
       {shown.map((request) => <RequestRow key={request.id} request={request} onWithdraw={setRequestToWithdraw} />)}
-      {requests.length > shownCount && <AditButton label={t('leave.showEarlier')} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />}
+      {requests.length > shownCount && (
+        <AditButton label={t('leave.showEarlier')} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
+      )}
       {requestToWithdraw && (
         <ConfirmDialog
           title={t('leave.withdrawTitle')}
           detail={t('leave.withdrawDetail')}
-          confirmLabel={t('leave.withdraw')}
+          confirmLabel={t('leave.confirmWithdrawal')}
           declineLabel={t('leave.keep')}
           onConfirm={() => dispatch(withdrawLeave(requestToWithdraw.id))}
           onClose={() => setRequestToWithdraw(null)}

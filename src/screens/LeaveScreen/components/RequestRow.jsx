@@ -25,6 +25,7 @@ export function RequestRow ({ request, onWithdraw }) {
   const name = useSelector((state) => selectEmployee(state, request.employeeId)?.fullName)
   const leadsCrew = useSelector((state) => selectAccount(state)?.crewIds.length > 0)
 
+  const { reason, decisionReason } = request
   const status = wasNeverFiled(request) ? 'neverFiled' : request.status
   const dates = formatDays(request)
   const [title, ...details] = [leadsCrew && name, dates, request.type, t('leave.days', { count: countDays(request) })].filter(Boolean)
@@ -32,16 +33,17 @@ export function RequestRow ({ request, onWithdraw }) {
 
   return (
     <AditRow title={title} detail={joinDetails(...details)}>
-      {Boolean(request.reason) && <AditText variant='detail' color='quiet'>{t('leave.ownReason', { reason: request.reason })}</AditText>}
+      {Boolean(reason) && <AditText variant='detail' color='quiet'>{t('leave.ownReason', { reason })}</AditText>}
       <AditStatus {...STATUS_LOOKS[status]} label={t(`leave.statuses.${status}`)} />
-      {Boolean(request.decisionReason) && <AditText variant='detail'>{request.decisionReason}</AditText>}
+      {Boolean(decisionReason) && <AditText variant='detail'>{decisionReason}</AditText>}
       {request.syncState === 'pending' && <SyncStateStatus syncState='pending' />}
       {request.syncError && <RefusalNotice request={request} labelOf={labelOf} style={styles.action} />}
       {onWithdraw && mayBeWithdrawn(request) && (
         <AditButton
+          icon='undo-variant'
           label={t('leave.withdraw')}
           aria-label={labelOf(t('leave.withdraw'))}
-          style={styles.action}
+          style={[styles.action, styles.withdraw]}
           onPress={() => onWithdraw(request)}
         />
       )}
@@ -50,5 +52,6 @@ export function RequestRow ({ request, onWithdraw }) {
 }
 
 const styles = StyleSheet.create({
-  action: { marginTop: SPACE }
+  action: { marginTop: SPACE },
+  withdraw: { alignSelf: 'flex-start' }
 })

@@ -7,7 +7,7 @@ import { joinDetails } from '../../../i18n'
 import { selectOwnSites, selectSite } from '../../../store/roster'
 import { selectCurrentTime } from '../../../store/time'
 import { colors, CORNER, SPACE } from '../../../styles'
-import { AditButton, AditRow, useIsCramped } from '../../../ui'
+import { AditButton, AditRow, AditText, useIsCramped } from '../../../ui'
 import { SyncStateStatus } from '../../components/SyncStateStatus'
 import { StayStatus } from '../../gate'
 
@@ -24,10 +24,11 @@ export function VisitRow ({ visit, onOpen, onSignOut }) {
       <AditRow
         title={name}
         titleColor={isOver ? 'red' : 'text'}
-        detail={joinDetails(company, vehicle, siteName && t('visitors.atSite', { site: siteName }))}
+        detail={joinDetails(company, siteName && t('visitors.atSite', { site: siteName }))}
         style={!isCramped && styles.row}
         onPress={() => onOpen(visit)}
       >
+        {Boolean(vehicle) && <AditText variant='detail' color='quiet'>{vehicle}</AditText>}
         <StayStatus visit={visit} />
         {syncState !== 'synced' && <SyncStateStatus syncState={syncState} />}
       </AditRow>

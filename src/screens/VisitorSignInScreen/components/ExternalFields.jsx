@@ -18,14 +18,15 @@ const PROPER_NAME = {
 export function ExternalFields ({ field, part, onDone }) {
   const { t } = useTranslation()
   const companyInput = useRef(null)
+  const propsOf = (name) => ({ label: t(`visitors.${name}`), ...PROPER_NAME, ...field(name) })
 
   return (
     <>
       <View {...part('name')}>
-        <AditTextInput label={t('visitors.name')} onSubmitEditing={() => companyInput.current.focus()} {...PROPER_NAME} {...field('name')} />
+        <AditTextInput {...propsOf('name')} onSubmitEditing={() => companyInput.current.focus()} />
       </View>
       <View {...part('company')}>
-        <AditTextInput ref={companyInput} label={t('visitors.company')} onSubmitEditing={onDone} {...PROPER_NAME} {...field('company')} />
+        <AditTextInput ref={companyInput} {...propsOf('company')} onSubmitEditing={onDone} />
       </View>
     </>
   )

@@ -11,6 +11,7 @@ export function SignatureField ({ error, onChange, onDrawingChange }) {
   const { t } = useTranslation()
   const { SignaturePad } = useDevice()
   const [clearCount, setClearCount] = useState(0)
+  const [minHeight, setMinHeight] = useState(0)
 
   function clear () {
     setClearCount(clearCount + 1)
@@ -18,27 +19,31 @@ export function SignatureField ({ error, onChange, onDrawingChange }) {
     onDrawingChange(false)
   }
 
+  // The field never shrinks. If it did when the first stroke ends an error, the pad would slide under the pen.
   return (
-    <AditField label={t('visitors.signature')} error={error}>
-      <View style={[styles.paper, error && styles.wrong]}>
-        <SignaturePad
-          key={clearCount}
-          penColor={colors.ground}
-          backgroundColor={colors.text}
-          style={styles.pad}
-          onChange={onChange}
-          onDrawingChange={onDrawingChange}
-        />
-        <View style={styles.line}>
-          <AditText variant='detail' color='line' allowFontScaling={false}>{t('visitors.signHere')}</AditText>
+    <View style={[styles.field, { minHeight }]} onLayout={(event) => setMinHeight(Math.floor(event.nativeEvent.layout.height))}>
+      <AditField label={t('visitors.signature')} error={error}>
+        <View style={[styles.paper, error && styles.wrong]}>
+          <SignaturePad
+            key={clearCount}
+            penColor={colors.ground}
+            backgroundColor={colors.text}
+            style={styles.pad}
+            onChange={onChange}
+            onDrawingChange={onDrawingChange}
+          />
+          <View style={styles.line}>
+            <AditText variant='detail' color='line' allowFontScaling={false}>{t('visitors.signHere')}</AditText>
+          </View>
         </View>
-      </View>
+      </AditField>
       <AditButton icon='eraser' label={t('visitors.clearSignature')} onPress={clear} />
-    </AditField>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACE },
   paper: { borderRadius: CORNER, borderWidth: 2, borderColor: colors.text, overflow: 'hidden' },
   wrong: { borderColor: colors.red },
   pad: { height: 22 * SPACE },
