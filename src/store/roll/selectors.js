@@ -35,7 +35,10 @@ export function selectSilentHandsets (state, tunnelId) {
   const now = selectCurrentTime(state)
   const isScanned = ({ id }) => isRecentlyHeard(state.runtime.scannedAt[tunnelId]?.[id], now)
 
-  return sortByName(silentHandsets(selectRecords(state, 'handsets'), selectTunnel(state, tunnelId)?.siteId, now))
+  // A clock that has been put back since the last contact would make the server's old news look fresh.
+  const latestPossibleTime = state.clock.ranBackwards ? Infinity : now
+
+  return sortByName(silentHandsets(selectRecords(state, 'handsets'), selectTunnel(state, tunnelId)?.siteId, latestPossibleTime))
     .filter((handset) => handset.id !== state.handset.id && !isScanned(handset))
 }
 
