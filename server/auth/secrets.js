@@ -8,9 +8,8 @@ export const hashToken = (token) => createHash('sha256').update(token).digest()
 
 export const hashPassword = (password) => hash(password)
 
-/** Takes as long with no `passwordHash`, so that the delay does not tell which accounts exist. */
-export async function isRightPassword (password, passwordHash) {
-  if (passwordHash) return verify(passwordHash, password)
-  await hash(password)
-  return false
-}
+const hashOfNobodysPassword = hashPassword(newToken())
+
+/** Does the same work with no `passwordHash`, so that the delay does not tell which accounts exist. */
+export const isRightPassword = async (password, passwordHash) =>
+  verify(passwordHash ?? await hashOfNobodysPassword, password)

@@ -41,7 +41,8 @@ export async function storeCopy (db, post, held) {
       const isLeftOver = record[by] === current[by] && !await findActor(inTransaction, record[by])
       if (!record[by] || isLeftOver) record[by] = session.account.id
     }
-    record.flags = await authoriseActs(inTransaction, acts, record)
+    const flags = await authoriseActs(inTransaction, acts, record)
+    if (flags.length > 0) record.flags = flags
 
     const amended = kind.amend(record, post)
     await tx.row(updateRow(kind.table, kind.storedFields.filter((field) => amended[field] !== current[field]), amended))
