@@ -20,8 +20,12 @@ describe('who is on a roll that starts at 14:00', () => {
     ['an In', { '05:50': clock(ana, 'in') }, ONE_INSIDE, /Drillers.*Clocked In 05:50 by Sipho Dube$/],
     ['an In outside the fence', { '05:50': clock(ana, 'in', { position: OUTSIDE_BY_500_M }) }, ONE_UNACCOUNTED, /Location rejected/],
     ['an In with no fix', { '05:50': clock(ana, 'in', { position: null }) }, ONE_UNACCOUNTED, /No GPS fix/],
-    ['a face not recognised', { '05:50': seenGoingIn({ employeeId: ana.id }, 'notRecognised') }, ONE_UNACCOUNTED, /Face not recognised/],
     ['an Out with no In', { '05:50': clock(ana, 'out') }, ONE_UNACCOUNTED, /May have gone in/],
+    [
+      'a face not recognised',
+      { '05:50': seenGoingIn({ employeeId: ana.id }, 'notRecognised') },
+      ONE_UNACCOUNTED, /Face not recognised/
+    ],
     [
       'an In ignored as "Already clocked"',
       { '05:50:00': clock(ana, 'in'), '05:50:30': clock(ana, 'out'), '05:51:40': clock(ana, 'in') },

@@ -2,7 +2,7 @@ import { SECOND } from '@adit/rules'
 import { screen } from '@testing-library/react-native'
 import { View } from 'react-native'
 
-import { counts, crowdUnderground, startRoll } from './duringABlast'
+import { counts, crowdUnderground, letListCloseUp, startRoll } from './duringABlast'
 import { press, type, wait } from './harness'
 
 // Whenever a row renders, the text of its name is given a new props object.
@@ -35,6 +35,15 @@ it('renders no row when the timer ticks', async () => {
 
 it('renders only the row of the person who is marked out', async () => {
   expect(await namesRenderedBy(() => press('Mark out: Miner 002'))).toEqual(['Miner 002'])
+})
+
+it('does not render the other rows again when the list closes up', async () => {
+  await press('Mark out: Miner 002')
+
+  const rendered = await namesRenderedBy(letListCloseUp)
+
+  expect(screen.queryByText('Miner 002')).toBeNull()
+  expect(rendered).not.toContain('Miner 003')
 })
 
 it('reaches the last name by search', async () => {

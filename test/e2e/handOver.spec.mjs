@@ -60,6 +60,7 @@ describe('a call-out with no signal', () => {
 
     await superintendent.button('Back').click()
     await tap(superintendent, 'Hand-over: Tunnel B')
+    await tap(superintendent, 'Scan', 'radio')
 
     await sees(superintendent, new RegExp(`^${portal.name} .* is heard$`))
   })

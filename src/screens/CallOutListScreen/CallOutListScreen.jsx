@@ -18,7 +18,9 @@ export function CallOutListScreen ({ navigation }) {
   return (
     <AditScreen title={t('roll.tunnels.title')} onBack={() => navigation.goBack()}>
       <StaleWarning />
-      {groups.size === 0 && <AditEmptyState icon='tunnel-outline' title={t('roll.tunnels.none')} detail={t('roll.tunnels.noneDetail')} />}
+      {groups.size === 0 && (
+        <AditEmptyState icon='tunnel-outline' title={t('roll.tunnels.none')} detail={t('roll.tunnels.noneDetail')} />
+      )}
       {['own', 'others'].filter((whose) => groups.has(whose)).map((whose) => (
         <View key={whose} style={styles.group}>
           {groups.size > 1 && <AditText variant='label' color='quiet' role='heading'>{t(`roll.tunnels.${whose}`)}</AditText>}

@@ -32,7 +32,8 @@ export function HandOverScreen ({ navigation, route }) {
   )
 
   // A handset with no camera can still show its codes.
-  return mode === 'show' ? screen : <PermissionGate name='camera' title={title} onBack={() => setMode('show')}>{screen}</PermissionGate>
+  if (mode === 'show') return screen
+  return <PermissionGate name='camera' title={title} onBack={() => setMode('show')}>{screen}</PermissionGate>
 }
 
 const styles = StyleSheet.create({

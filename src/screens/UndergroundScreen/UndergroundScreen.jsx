@@ -19,7 +19,9 @@ export function UndergroundScreen ({ navigation, route }) {
         data={rows}
         keyExtractor={({ personId }) => personId}
         renderItem={({ item }) => <RollPersonRow row={item} />}
-        ListEmptyComponent={<AditEmptyState icon='tunnel-outline' title={t('roll.underground', { count: 0 })} detail={t('roll.byTheRecords')} />}
+        ListEmptyComponent={
+          <AditEmptyState icon='tunnel-outline' title={t('roll.underground', { count: 0 })} detail={t('roll.byTheRecords')} />
+        }
       />
     </AditScreen>
   )

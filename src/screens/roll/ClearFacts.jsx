@@ -18,7 +18,9 @@ export function ClearFacts ({ callOut }) {
       </View>
       <AditText>{cleared}</AditText>
       {callOut.contested && <AditStatus icon='alert-octagon' color='red' label={t('roll.closed.contested')} />}
-      {callOut.syncState === 'pending' && <AditStatus icon='cloud-upload-outline' color='amber' label={t('roll.closed.notUploaded')} />}
+      {callOut.syncState === 'pending' && (
+        <AditStatus icon='cloud-upload-outline' color='amber' label={t('roll.closed.notUploaded')} />
+      )}
     </View>
   )
 }

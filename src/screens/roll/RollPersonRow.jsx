@@ -22,7 +22,7 @@ export function RollPersonRow ({ row, style, children, ...props }) {
   const recorder = useSelector((state) => selectAccountName(state, row.recordedBy))
   const isLate = useSelector((state) => !isOut && isOverdue(row, selectCurrentTime(state)))
 
-  const who = joinDetails(row.visitId && t('roll.visitor'), row.group, row.number)
+  const who = joinDetails(row.visitId && t('roll.visitor'), row.number, row.group)
   const time = momentText(row.since)
   const when = recorder ? t('roll.timeAndRecorder', { time, name: recorder }) : time
   const why = t([`roll.reasons.${row.reason}`, 'roll.reasons.seenGoingIn'], { when })

@@ -45,7 +45,13 @@ export function TunnelCard ({ tunnelId }) {
 
         {callOut && <AditButton main={Boolean(running)} {...labelled('roll.tunnels.openRoll')} onPress={() => openRoll(callOut)} />}
         {tunnel.isOwn && !callOut && (
-          <AditButton main icon='bullhorn' {...labelled('roll.tunnels.start')} busy={isBusy} onPress={hasJustAppeared ? undefined : start} />
+          <AditButton
+            main
+            icon='bullhorn'
+            {...labelled('roll.tunnels.start')}
+            busy={isBusy}
+            onPress={hasJustAppeared ? undefined : start}
+          />
         )}
         {tunnel.isOwn && closing && <AditButton {...labelled('roll.reopen.open')} onPress={() => setIsReopening(true)} />}
         <AditButton icon='qrcode' {...labelled('roll.handOver.open')} onPress={() => navigation.navigate('HandOver', { tunnelId })} />

@@ -5,7 +5,12 @@ import { AditButton, AditDialog, AditIcon, AditRow } from '../../../ui'
 export function MoreDialog ({ callOut, tunnel, onGoTo, onOpen, onClose }) {
   const { t } = useTranslation()
   const action = (name, icon, onPress) => (
-    <AditRow left={<AditIcon name={icon} color='amber' />} title={t(`roll.${name}.open`)} detail={t(`roll.${name}.purpose`)} onPress={onPress} />
+    <AditRow
+      left={<AditIcon name={icon} color='amber' />}
+      title={t(`roll.${name}.open`)}
+      detail={t(`roll.${name}.purpose`)}
+      onPress={onPress}
+    />
   )
 
   return (

@@ -21,7 +21,7 @@ export function ScanCodes ({ tunnel }) {
   const { t } = useTranslation()
   const { CodeScanner } = useDevice()
   const isOnShow = useIsOnShow()
-  const height = SHARE_OF_HEIGHT * useWindowDimensions().height
+  const picture = [styles.picture, { height: SHARE_OF_HEIGHT * useWindowDimensions().height }]
   const { outcome, onCode } = useScan(tunnel.id)
   const [hasCameraFailed, setHasCameraFailed] = useState(false)
   const silentHandsets = useSelector((state) => selectSilentHandsets(state, tunnel.id), shallowEqual)
@@ -34,7 +34,7 @@ export function ScanCodes ({ tunnel }) {
     <>
       {hasCameraFailed
         ? <CameraFailure onRetry={() => setHasCameraFailed(false)} />
-        : <CodeScanner isActive={isOnShow} style={[styles.picture, { height }]} onCode={onCode} onError={() => setHasCameraFailed(true)} />}
+        : <CodeScanner isActive={isOnShow} style={picture} onCode={onCode} onError={() => setHasCameraFailed(true)} />}
       <ScanOutcome outcome={outcome} tunnel={tunnel} />
       {(newRows.length > 0 || outcome?.isComplete) && (
         <AditText variant='heading' role='heading'>{t('roll.handOver.added', { count: newRows.length })}</AditText>
