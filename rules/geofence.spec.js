@@ -46,8 +46,9 @@ describe('the geofence', () => {
 
   it('measures the tolerance in metres at any latitude', () => {
     const anyMetres = fc.integer({ min: -100, max: 100 }).filter((metres) => metres !== 30)
+    const degreesUpTo = (max) => fc.integer({ min: -max, max })
 
-    fc.assert(fc.property(fc.integer({ min: -80, max: 80 }), fc.integer({ min: -179, max: 179 }), anyMetres, (lat, lng, metres) => {
+    fc.assert(fc.property(degreesUpTo(80), degreesUpTo(179), anyMetres, (lat, lng, metres) => {
       const degreesWest = metres / METRES_PER_DEGREE / Math.cos(lat * Math.PI / 180)
 
       expect(geoStatusOf(fix(lat + 0.005, lng - degreesWest), siteWith(square(lat, lng))))

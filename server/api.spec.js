@@ -70,7 +70,8 @@ describe('a request past a limit is refused with that limit named:', () => {
   }
 
   it('512 KB, for one item of a batch', async () => {
-    const items = [make.punch({ extra: 'x'.repeat(LIMITS.recordBytes) }), make.punch()].map((record) => ({ route: 'punches', record }))
+    const items = [make.punch({ extra: 'x'.repeat(LIMITS.recordBytes) }), make.punch()]
+      .map((record) => ({ route: 'punches', record }))
 
     expect((await supervisor.post('/batch', { items })).body.results).toMatchObject([{ status: 413 }, { status: 201 }])
   })

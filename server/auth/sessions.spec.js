@@ -78,13 +78,15 @@ describe('changing a password', () => {
   it('needs the current one, and refuses with 403 because a 401 would sign the handset out', async () => {
     const { first } = await signInTwice()
 
-    expect(await change(first, { currentPassword: 'a wrong guess' })).toMatchObject({ status: 403, body: { code: 'wrongPassword' } })
+    expect(await change(first, { currentPassword: 'a wrong guess' }))
+      .toMatchObject({ status: 403, body: { code: 'wrongPassword' } })
   })
 
   it('refuses a new one that is too short, and says so', async () => {
     const { first } = await signInTwice()
 
-    expect((await change(first, { newPassword: 'short' })).body.message).toBe('"newPassword" must NOT have fewer than 10 characters.')
+    expect((await change(first, { newPassword: 'short' })).body.message)
+      .toBe('"newPassword" must NOT have fewer than 10 characters.')
   })
 
   it('gives whoever finds a signed-in handset only 10 guesses', async () => {

@@ -22,7 +22,8 @@ describe('signing in', () => {
   it('answers with the account and its rights', async () => {
     const { account } = await signIn(mine.accounts.superintendentA)
 
-    expect(account).toMatchObject({ role: 'superintendent', siteIds: [mine.north.id], tunnelIds: [mine.tunnelA.id], crewIds: [] })
+    expect(account)
+      .toMatchObject({ role: 'superintendent', siteIds: [mine.north.id], tunnelIds: [mine.tunnelA.id], crewIds: [] })
   })
 
   it('forgives the case of the number and spaces around it, and needs no handset', async () => {
@@ -40,7 +41,8 @@ describe('signing in', () => {
     const leaver = await mine.addAccount('Lou Leaver', 'employee')
     await db.row(sql`update accounts set disabled = true where id = ${leaver.id}`)
 
-    expect(await attempt(leaver.number, mine.password)).toMatchObject({ status: 403, body: { message: 'Account disabled' } })
+    expect(await attempt(leaver.number, mine.password))
+      .toMatchObject({ status: 403, body: { message: 'Account disabled' } })
     expect(await attempt(leaver.number, 'a wrong guess')).toMatchObject({ status: 401 })
   })
 
@@ -55,7 +57,8 @@ describe('signing in', () => {
     const { handset } = await signIn(supervisor)
     await db.row(sql`update handsets set revoked_at = now() where id = ${handset.id}`)
 
-    expect(await attempt(supervisor.number, mine.password, handset)).toMatchObject({ status: 403, body: { code: 'handsetRevoked' } })
+    expect(await attempt(supervisor.number, mine.password, handset))
+      .toMatchObject({ status: 403, body: { code: 'handsetRevoked' } })
   })
 
   it('leaves no password, token or handset secret in the database', async () => {
@@ -77,7 +80,8 @@ describe('guessing passwords', () => {
   it('is stopped after 10 wrong ones, even if the next is right', async () => {
     await guess(10, supervisor.number)
 
-    expect(await attempt(supervisor.number, mine.password)).toMatchObject({ status: 429, body: { code: 'tooManyAttempts' } })
+    expect(await attempt(supervisor.number, mine.password))
+      .toMatchObject({ status: 429, body: { code: 'tooManyAttempts' } })
   })
 
   it('gains little by sending many at once', async () => {

@@ -121,7 +121,8 @@ describe('a removal', () => {
     const { id, template, readOn } = await newDriller()
     await retireTemplates(db, id)
 
-    expect((await readOn()).changes).toMatchObject([{ route: 'removals', record: { route: 'face-templates', recordId: template.id } }])
+    expect((await readOn()).changes)
+      .toMatchObject([{ route: 'removals', record: { route: 'face-templates', recordId: template.id } }])
   })
 
   it('moves a template with its employee to another site', async () => {

@@ -47,7 +47,8 @@ describe('on a shared handset', () => {
   it('each act of one record is judged by who did it', async () => {
     const uploader = await takeOver(superintendentA, supervisor)
     const callOut = await store(uploader, 'call-outs', make.callOut({ startedBy: superintendentA.id }))
-    const clearBy = ({ id }) => uploader.post('/call-outs', { ...callOut, state: 'cleared', clearedAt: at('14:25'), clearedBy: id })
+    const clearBy = ({ id }) =>
+      uploader.post('/call-outs', { ...callOut, state: 'cleared', clearedAt: at('14:25'), clearedBy: id })
 
     expect([await clearBy(supervisor), await clearBy(superintendentA)]).toMatchObject([{ status: 403 }, { status: 200 }])
   })

@@ -24,7 +24,8 @@ const clear = (particulars) =>
 const clockIn = (time, { id } = mine.ana) => store(supervisor, 'punches', make.punch({ at: at(time), employeeId: id }))
 
 const isContested = async ({ id }) => (await superintendent.get(`/call-outs/${id}/roll`)).body.callOut.contested
-const readAlarms = async () => (await follow(otherSupervisor)()).recordsAt('alarms').filter(({ tunnelId }) => tunnelId === tunnel.id)
+const readAlarms = async () =>
+  (await follow(otherSupervisor)()).recordsAt('alarms').filter(({ tunnelId }) => tunnelId === tunnel.id)
 const alarms = async () => (await readAlarms()).map(({ kind, people }) => `${kind}: ${people.map(({ name }) => name)}`).sort()
 
 describe('a clear at 14:25', () => {

@@ -59,7 +59,8 @@ describe('a call-out', () => {
     const callOut = startedAt('14:00')
     await send(cancelled(callOut, '14:10'))
 
-    expect(await superintendent.post('/call-outs', cleared(callOut, '14:25'))).toMatchObject({ status: 409, body: { code: 'tooLate' } })
+    expect(await superintendent.post('/call-outs', cleared(callOut, '14:25')))
+      .toMatchObject({ status: 409, body: { code: 'tooLate' } })
   })
 
   it('cannot be reopened before it is cleared', async () => {
@@ -106,7 +107,8 @@ describe('two call-outs that two handsets started offline', () => {
     await send(cleared(first, '14:25'))
     await send(cleared(second, '14:27'), spare)
 
-    expect([await meantBy(first), await meantBy(second)]).toMatchObject([{ clearedAt: at('14:25') }, { clearedAt: at('14:27') }])
+    expect([await meantBy(first), await meantBy(second)])
+      .toMatchObject([{ clearedAt: at('14:25') }, { clearedAt: at('14:27') }])
   })
 
   it('close the tunnel, if one handset cancelled and the other cleared', async () => {

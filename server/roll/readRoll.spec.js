@@ -31,7 +31,8 @@ describe('the roll of a call-out at 14:00', () => {
     store(session, 'punches', make.punch({ direction, at: at(time), ...particulars }))
   const see = (direction, time, particulars) =>
     store(supervisor, 'sightings', make.sighting({ direction, at: at(time), ...particulars }))
-  const markOut = (particulars) => store(superintendent, 'roll-entries', make.rollEntry({ callOutId: callOut.id, ...particulars }))
+  const markOut = (particulars) =>
+    store(superintendent, 'roll-entries', make.rollEntry({ callOutId: callOut.id, ...particulars }))
 
   const readRoll = async ({ id } = callOut) => (await superintendent.get(`/call-outs/${id}/roll`)).body
   const names = async (ofCallOut) => Object.fromEntries(Object.entries(await readRoll(ofCallOut))

@@ -64,7 +64,8 @@ describe('a visitor\'s trip of last week', () => {
   async function visitUnderground () {
     const gate = await signIn(mine.accounts.gate)
     const visit = await store(gate, 'visits', make.visit({ inAt: lastWeek('09:00'), expectedOutAt: lastWeek('17:00') }))
-    const see = (time) => store(supervisor, 'sightings', make.sighting({ employeeId: null, visitId: visit.id, at: lastWeek(time) }))
+    const see = (time) =>
+      store(supervisor, 'sightings', make.sighting({ employeeId: null, visitId: visit.id, at: lastWeek(time) }))
     const sighting = await see('11:00')
     await store(gate, 'visits', { ...visit, outAt: lastWeek('16:00') })
     return { visit, sighting, see }

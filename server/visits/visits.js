@@ -47,8 +47,8 @@ export const visits = defineKind({
   isFact: true,
 
   async subjectOf (visit, lookUp) {
-    const [site] = await Promise.all([lookUp.site(visit.siteId), lookUp.employee(visit.employeeId), lookUp.employee(visit.hostId)])
-    return { site }
+    await Promise.all([lookUp.employee(visit.employeeId), lookUp.employee(visit.hostId)])
+    return { site: await lookUp.site(visit.siteId) }
   },
   mayRead: (account, { site }) => seesVisits(account) && account.siteIds.includes(site.id),
   mayDo: (account, { site }) => mayKeepGateAt(account, site.id),
