@@ -135,6 +135,18 @@ describe('with no signal, and an In that only the portal\'s handset holds', () =
     expect(screen.getByText('Not saved')).toBeOnTheScreen()
     expect(screen.getByText('1 handset has not been heard')).toBeOnTheScreen()
   })
+
+  it('the same code is taken once there is room to save it', async () => {
+    const [code] = await codesShownBy(portal)
+    await openScanner(own)
+    const freeStorage = fillStorage(own)
+    await scan(code)
+
+    freeStorage()
+    await scan(code)
+
+    expect(isHeard()).toBe(true)
+  })
 })
 
 describe('forty names in several codes', () => {
