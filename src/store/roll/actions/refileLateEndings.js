@@ -1,0 +1,22 @@
+import { postsDiscarded, saveRecords, selectPosts } from '../../records'
+
+const cameSecond = ({ route, record, error }) =>
+  route === 'call-outs' && record.state !== 'open' && ['conflict', 'tooLate'].includes(error?.code)
+
+/**
+ * With no signal, two handsets can each end the same call-out, and its record has room only for the ending that reaches
+ * the server first. The other happened too, and if it is a clear it must close the tunnel and be open to contest. So it
+ * is sent again as a call-out of its own.
+ */
+export const refileLateEndings = () => async (dispatch, getState) => {
+  const late = selectPosts(getState(), 'failed').filter(cameSecond)
+  if (late.length === 0) return
+
+  const latestCopies = new Map(late.map(({ record }) => [record.id, record]))
+  await dispatch(saveRecords(({ state, newId, change }) => {
+    for (const { mergedInto, endedWith, contested, receivedAt, sequence, ...stated } of latestCopies.values()) {
+      change('call-outs', stated, { id: newId(), handsetId: state.handset.id })
+    }
+  }))
+  dispatch(postsDiscarded(late))
+}
