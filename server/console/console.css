@@ -17,6 +17,7 @@
   --red: #FF8577;
   --red-fill: #9E1B12;
   --condensed: "Roboto Condensed", sans-serif;
+  --monospace: ui-monospace, Menlo, Consolas, monospace;
   --corner: 4px;
   --gutter: 40px;
   --inset: 20px;
@@ -28,17 +29,15 @@
 *, ::before, ::after { box-sizing: border-box }
 [hidden] { display: none !important }
 body { margin: 0; background: var(--ground); color: var(--text); font: 1rem/1.45 Roboto, sans-serif; overflow-wrap: break-word }
-h1, h2, h3, p, ul, ol, dl, dd, figure { margin: 0 }
+h1, h2, h3, p, ul, ol, dl, dd { margin: 0 }
 h1, h2, h3 { font-family: var(--condensed); line-height: 1.15 }
 h1 { font-size: 2.25rem }
-h2 { font-size: 1.375rem }
-h3 { font-size: 1.125rem }
+h2, h3 { font-size: 1.375rem }
 small { display: block; color: var(--quiet); font-size: .875rem; font-weight: 400 }
-code { font: .9em ui-monospace, Menlo, Consolas, monospace }
+code { font: .9em var(--monospace) }
 a, .link { color: inherit; text-decoration: underline 1px var(--edge); text-underline-offset: .22em }
 a:hover, .link:hover { color: var(--amber); text-decoration-color: currentColor }
 .link { padding: 0; border: 0; background: none; font: inherit; cursor: pointer }
-summary { cursor: pointer }
 :focus-visible { outline: 2px solid var(--amber); outline-offset: 2px }
 .quiet, .lead, .hint { color: var(--quiet); text-wrap-style: pretty }
 .aside { margin-left: 6px; color: var(--quiet); font-size: .875rem; font-weight: 400; white-space: nowrap }
@@ -123,80 +122,11 @@ tr > :first-child { padding-left: var(--inset) }
 tr > :last-child { padding-right: var(--inset) }
 thead tr { border-bottom: 1px solid var(--line) }
 tbody th { font-weight: 500; overflow-wrap: anywhere }
-tbody tr + tr, tbody + tbody { border-top: 1px solid var(--raised) }
-tfoot { border-top: 1px solid var(--line); font-weight: 500 }
+tbody tr + tr { border-top: 1px solid var(--raised) }
 .number, .row-actions { text-align: right; white-space: nowrap }
 .row-actions > * + * { margin-left: 16px }
 .pager { display: flex; align-items: center; gap: 8px; padding: 10px var(--inset); border-top: 1px solid var(--line); color: var(--quiet); font-size: .875rem }
 .pager span { margin-right: auto }
-
-/* Buttons and forms */
-
-.actions { display: flex; flex-wrap: wrap; align-items: center; gap: 10px }
-.actions:empty { display: none }
-.button, ::file-selector-button {
-  display: inline-flex; align-items: center; justify-content: center; min-height: var(--control); padding: 4px 18px;
-  border: 1px solid var(--edge); border-radius: var(--corner); background: none; color: var(--text);
-  font: 700 1.0625rem/1.2 var(--condensed); letter-spacing: .02em; text-decoration: none; cursor: pointer
-}
-.button:hover { border-color: var(--text); background: var(--raised); color: var(--text) }
-.button:active { translate: 0 1px }
-.button:disabled { opacity: .5; cursor: not-allowed }
-.button.primary { border-color: var(--amber); background: var(--amber); color: var(--on-amber) }
-.button.danger { border-color: var(--red-fill); background: var(--red-fill) }
-.button:is(.primary, .danger):hover { filter: brightness(1.12) }
-.button.small { min-height: 36px; padding-inline: 12px; font-size: .9375rem }
-.form { display: grid; grid-template-columns: minmax(0, 1fr); gap: 20px; max-width: 680px }
-main:has(> .form) > .notice { max-width: 680px }
-.field { min-width: 0; margin: 0; padding: 0; border: 0 }
-.field > label, legend { display: block; margin-bottom: 6px; padding: 0; font-weight: 500 }
-.hint { margin: -4px 0 8px; font-size: .875rem }
-.error { margin-top: 6px; color: var(--red); font-weight: 500 }
-input, select, textarea { width: 100%; min-height: var(--control); padding: 8px 12px; border: 1px solid var(--edge); border-radius: var(--corner); background: var(--ground); color: inherit; font: inherit }
-:is(input, select, textarea):focus-visible { outline-offset: -1px }
-::placeholder { color: var(--faint) }
-select {
-  padding-right: 36px; appearance: none; text-overflow: ellipsis;
-  background: var(--ground) no-repeat right 14px center / 12px
-    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 8'%3E%3Cpath d='m1 1 5 5 5-5' fill='none' stroke='%23BFC4C9' stroke-width='2'/%3E%3C/svg%3E")
-}
-textarea { display: block; min-height: 96px; resize: vertical }
-[aria-invalid] { border-color: var(--red); box-shadow: inset 4px 0 var(--red) }
-[type=file] { padding: 6px }
-::file-selector-button { min-height: 36px; margin-right: 12px }
-[type=checkbox], [type=radio] { flex: none; width: 20px; height: 20px; min-height: 0; margin: 1px 0 0; accent-color: var(--amber) }
-.choices { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 240px), 1fr)); gap: 8px }
-.choice { display: flex; gap: 12px; padding: 11px 12px; border: 1px solid var(--line); border-radius: var(--corner); cursor: pointer; overflow-wrap: anywhere }
-.choice:hover { background: var(--raised) }
-.choice:has(:checked) { border-color: var(--amber) }
-.choice :focus-visible { outline-offset: 2px }
-.filters { display: flex; flex-wrap: wrap; align-items: end; gap: 12px }
-.filters .field { flex: 1 1 140px }
-.filters .field:has([type=search]) { flex: 2 1 260px }
-.filters .field > label { margin-bottom: 4px; color: var(--quiet); font-size: .875rem; font-weight: 400 }
-
-/* An account's rights: a site's tunnels and crews show when they apply, and whenever one of them is ticked. */
-
-.site-rights { margin-top: 8px }
-.site-rights fieldset { margin: 12px 0 16px 20px; padding-left: 16px; border-left: 1px solid var(--line) }
-.site-rights legend { float: left; width: 100% }
-.site-rights .choices { clear: left }
-.site-rights:not(:has(> .choice :checked)) fieldset:not(:has(:checked)),
-form:has([value=gate]:checked, [value=employee]:checked) .site-rights fieldset:not(:has(:checked)),
-form:has([value=supervisor]:checked) .site-rights fieldset:has([name=tunnelIds]):not(:has(:checked)) { display: none }
-.secret { font-family: ui-monospace, Menlo, Consolas, monospace }
-
-/* Getting started */
-
-.steps { max-width: 860px; padding: 0; list-style: none }
-.steps li { display: grid; grid-template-columns: 36px minmax(0, 1fr) auto; gap: 0 16px; align-items: center; padding: 14px var(--inset) }
-.steps li + li { border-top: 1px solid var(--raised) }
-.steps .plate { border: 1px solid var(--edge); border-radius: var(--corner); font: 700 1.25rem/34px var(--condensed); text-align: center }
-.steps h2 { font-size: 1.25rem }
-.steps .stack { grid-column: 2 / -1; gap: 12px; justify-items: start; color: var(--quiet) }
-.steps strong { color: var(--text) }
-.steps [aria-current] { padding-block: 20px; background: var(--raised) }
-.steps [aria-current] .plate { border-color: var(--amber); background: var(--amber); color: var(--on-amber) }
 
 /* A desk: the menu is a rail that is always open. */
 
@@ -225,7 +155,7 @@ form:has([value=supervisor]:checked) .site-rights fieldset:has([name=tunnelIds])
 @media screen and (width < 640px) {
   .page-head .actions, .page-head .button, .form .button, .filters .button { flex-grow: 1 }
   .stacked thead { display: none }
-  .stacked, .stacked :is(tbody, tfoot, tr, th, td) { display: block }
+  .stacked, .stacked :is(tbody, tr, th, td) { display: block }
   .stacked tr { padding: 12px var(--inset) }
   .stacked tr > :is(th, td) { padding: 1px 0; text-align: left; white-space: normal }
   .stacked tbody th { font-size: 1.0625rem }

@@ -6,7 +6,10 @@ const INTEGRITY_VIOLATION = /^23/
 
 const HEADINGS = { 404: 'Not found', 413: 'Too large', 500: 'The server failed', 503: 'Not available just now' }
 
-export const notFound = () => new Refusal(404, 'notFound', 'There is no such page. What it showed may have been deleted.')
+export const conflict = (message) => new Refusal(409, 'conflict', message)
+
+export const notFound = () =>
+  new Refusal(404, 'notFound', 'There is no such page. What it showed may have been deleted.')
 
 /** The row, or a 404. */
 export function found (row) {
@@ -26,7 +29,7 @@ export function consoleRefusalFor (error, request) {
     return forbidden('This form is out of date, so nothing was changed. Go back, reload the page and try again.')
   }
   if (INTEGRITY_VIOLATION.test(error.code)) {
-    return new Refusal(409, 'conflict', 'This clashes with another record, so nothing was changed. Reload and try again.')
+    return conflict('This clashes with another record, so nothing was changed. Reload and try again.')
   }
   return refusalFor(error, request)
 }

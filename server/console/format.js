@@ -20,13 +20,16 @@ export function ago (instant, now = Date.now()) {
   return isJustNow ? 'just now' : formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: 'floor' })
 }
 
-export function duration (ms) {
-  const minutes = Math.floor(Math.max(ms, 0) / MINUTE)
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')} min`
-}
-
 export const count = new Intl.NumberFormat('en').format
 
 export const plural = (number, one, many = `${one}s`) => `${count(number)} ${number === 1 ? one : many}`
 
-export const fileSize = (bytes) => bytes < 1024 ** 2 ? `${count(bytes / 1024)} KB` : `${count(bytes / 1024 ** 2)} MB`
+export const hours = (minutes) => `${count(Math.floor(minutes / 60))} h ${String(minutes % 60).padStart(2, '0')} min`
+
+export function duration (ms) {
+  const minutes = Math.floor(Math.max(ms, 0) / MINUTE)
+  return minutes < 60 ? `${minutes} min` : hours(minutes)
+}
+
+export const fileSize = (bytes) =>
+  bytes < 1024 ** 2 ? `${count(bytes / 1024)} KB` : `${count(bytes / 1024 ** 2)} MB`

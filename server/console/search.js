@@ -1,6 +1,9 @@
 import { join, sql } from '../database/index.js'
+import { field } from './forms/index.js'
 
 const MOST_WORDS = 8
+
+export const SEARCH_BOX = { search: field.optional(field.text()) }
 
 /** SQL: every word of `search` is somewhere in `text`, whatever its accents, case and order. True with no search. */
 export function hasWords (text, search) {

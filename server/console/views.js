@@ -4,6 +4,7 @@ import serveFiles from '@fastify/static'
 import view from '@fastify/view'
 import { Eta } from 'eta'
 
+import { ROLE_NAMES } from './accounts/accounts.js'
 import { takeMessage } from './flash.js'
 import * as format from './format.js'
 
@@ -22,7 +23,7 @@ export async function renderViews (app) {
   }
 
   await app.register(view, {
-    engine: { eta }, root: CONSOLE_FOLDER, production: true, defaultContext: { format, part, LIMITS }
+    engine: { eta }, root: CONSOLE_FOLDER, production: true, defaultContext: { format, part, LIMITS, ROLE_NAMES }
   })
   app.addHook('onRequest', async (request, reply) => { reply.locals.takeMessage = () => takeMessage(request, reply) })
 }

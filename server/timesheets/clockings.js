@@ -1,10 +1,11 @@
 // A clocking is one In or Out as the timesheet sees it: a punch, a sighting, or one that an administrator added.
 
-const byText = (a, b) => (a > b) - (a < b)
-
 // At the same instant an Out comes before an In, so that an added pair splits a shift in two.
 const inOrder = (a, b) =>
-  a.time - b.time || (a.sequence ?? 0) - (b.sequence ?? 0) || byText(b.direction, a.direction) || byText(a.id, b.id)
+  a.time - b.time ||
+  (a.sequence ?? 0) - (b.sequence ?? 0) ||
+  b.direction.localeCompare(a.direction) ||
+  a.id.localeCompare(b.id)
 
 function whyLeftOut ({ source, geoStatus, isUndone }, correction) {
   if (isUndone) return 'undone'

@@ -1,6 +1,7 @@
 import { DAY, groupBy, toInstant } from '@adit/rules'
 
 import { empty, join, raw, sql } from '../database/index.js'
+import { slicesOf } from '../slicesOf.js'
 import { PUNCH_ORIGIN } from './readRecords.js'
 import { MARGIN_MS, timesheetOf } from './timesheet.js'
 
@@ -74,5 +75,5 @@ export async function readTimesheets (db, { site, period }, people) {
 export async function * peopleInBatches (db, scope) {
   const people = await readPeopleAt(db, scope)
   const size = Math.ceil(PERSON_DAYS_AT_ONCE / (scope.period.days.length + 2 * MARGIN_MS / DAY))
-  for (let from = 0; from < people.length; from += size) yield people.slice(from, from + size)
+  yield * slicesOf(people, size)
 }

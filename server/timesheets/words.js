@@ -25,8 +25,7 @@ export const PROBLEMS = {
   setAside: 'Set aside'
 }
 
-export const hours = (minutes) =>
-  `${Math.floor(minutes / 60).toLocaleString('en')} h ${String(minutes % 60).padStart(2, '0')} min`
+export const problemsInWords = (problems) => problems.map((problem) => PROBLEMS[problem]).join(', ')
 
 export function partInShift ({ clocking, shift, isRepeat }) {
   if (isRepeat) return 'Repeat'

@@ -86,22 +86,10 @@ async function withAdministrator (server) {
     return { administrator, browser }
   }
 
-  /** A handset that is up to date now. Its `news(route)` is the records that the feed has for it since. */
-  async function followFeed (account) {
-    const handset = await server.signIn(account)
-    const { cursor } = (await handset.get('/changes')).body
-
-    async function news (route) {
-      const { changes } = (await handset.get(`/changes?cursor=${cursor}`)).body
-      return changes.filter((change) => change.route === route).map(({ record }) => record)
-    }
-    return { news }
-  }
-
   const lastLogged = () => server.db.row(sql`
     select administrator_id, summary, details from administrator_log order by number desc limit 1`)
 
-  return { ...server, ...await signInAnother(), signInAnother, followFeed, lastLogged }
+  return { ...server, ...await signInAnother(), signInAnother, lastLogged }
 }
 
 /** The test server with its small mine, and a `browser` in which an `administrator` is signed in. */

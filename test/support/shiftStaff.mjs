@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { HOUR, toInstant } from '@adit/rules'
 
+import { sql } from '../../server/database/index.js'
+import { store } from './apiRecords.mjs'
 import { AT_THE_PORTAL } from './smallMine.mjs'
 import { newHandset } from './testServer.mjs'
 
@@ -10,6 +12,10 @@ export const NO_FIX = { lat: null, lng: null, accuracyM: null }
 
 export const hoursAgo = (hours) => toInstant(Date.now() - hours * HOUR)
 
+/** Removes all that the staff have uploaded, which is far quicker than a new database for each test. */
+export const emptyRecords = (db) =>
+  db.row(sql`truncate punches, sightings, call_outs, roll_entries, alarms, visits, leave_requests cascade`)
+
 /**
  * A supervisor, Tunnel A's superintendent and a gate officer of the small mine, each on a handset of their own.
  * Every function uploads one record, and answers with it as stored.
@@ -17,12 +23,7 @@ export const hoursAgo = (hours) => toInstant(Date.now() - hours * HOUR)
 export async function signInStaff ({ mine, signIn }) {
   async function uploader (account, handsetName) {
     const session = await signIn(account, newHandset(handsetName))
-    async function upload (route, record) {
-      const { status, body } = await session.post(`/${route}`, { id: randomUUID(), ...record })
-      if (status >= 300) throw new Error(`/${route} answered ${status}: ${body.message}`)
-      return body
-    }
-    return { ...session, upload }
+    return { ...session, upload: (route, record) => store(session, route, { id: randomUUID(), ...record }) }
   }
 
   const supervisor = await uploader(mine.accounts.supervisor, 'Portal handset')

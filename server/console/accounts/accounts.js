@@ -1,7 +1,6 @@
 import { sql } from '../../database/index.js'
-import { Refusal } from '../../http/Refusal.js'
 import { inRosterOrder } from '../employees/employees.js'
-import { found } from '../errors.js'
+import { conflict, found } from '../errors.js'
 
 export const ROLE_NAMES = {
   employee: 'Employee',
@@ -20,5 +19,5 @@ export const readAccount = async (db, id) => found(await db.row(selectAccounts(s
 export const linkToAccount = (account) => ({ href: `/console/accounts/${account.id}`, label: account.fullName })
 
 export function refuseIfInactive ({ fullName, active }) {
-  if (!active) throw new Refusal(409, 'conflict', `${fullName} is inactive. Make the employee active first.`)
+  if (!active) throw conflict(`${fullName} is inactive. Make the employee active first.`)
 }

@@ -3,7 +3,7 @@ import { mayClockAt, ROLES } from '@adit/rules'
 import { sql } from '../../database/index.js'
 import { field, FieldRefusal } from '../forms/index.js'
 import { readCrewNames } from '../sites/crews.js'
-import { readSiteNames } from '../sites/sites.js'
+import { readSites } from '../sites/sites.js'
 import { couldAnswerFor, readTunnels } from '../sites/tunnels.js'
 import { ROLE_NAMES } from './accounts.js'
 
@@ -14,7 +14,7 @@ export const RIGHTS_LABELS = { role: 'Role', sites: 'Sites', tunnels: 'Tunnels',
 
 /** All that an account can be given. */
 export const readMine = async (db) =>
-  ({ sites: await readSiteNames(db), tunnels: await readTunnels(db), crews: await readCrewNames(db) })
+  ({ sites: await readSites(db), tunnels: await readTunnels(db), crews: await readCrewNames(db) })
 
 const among = (all, chosenIds) => all.filter(({ id }) => chosenIds.includes(id))
 

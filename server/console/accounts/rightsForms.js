@@ -1,10 +1,10 @@
 import { hashPassword } from '../../auth/secrets.js'
 import { sql } from '../../database/index.js'
-import { Refusal } from '../../http/Refusal.js'
 import { linkToEmployee, nameOf, readEmployee } from '../employees/employees.js'
+import { conflict } from '../errors.js'
 import { formPage } from '../forms/index.js'
 import { describe, differences } from '../log/logChange.js'
-import { linkToAccount, readAccount, refuseIfInactive, ROLE_NAMES } from './accounts.js'
+import { linkToAccount, readAccount, refuseIfInactive } from './accounts.js'
 import { issuedPassword, suggestPassword } from './passwords.js'
 import { checkRights, readMine, RIGHTS_FIELDS, RIGHTS_LABELS, rightsInWords, saveRights, shareOf } from './rights.js'
 
@@ -30,11 +30,11 @@ export async function rightsForms (app, { db }) {
       const employee = await readEmployee(db, params.employeeId)
       const mine = await readMine(db)
       const typed = { ...await suggestRights(db, mine, employee), password: suggestPassword() }
-      return { employee, mine, typed, ROLE_NAMES, back: linkToEmployee(employee) }
+      return { employee, mine, typed, back: linkToEmployee(employee) }
     },
 
     async save (tx, { password, ...rights }, { employee, mine }) {
-      if (employee.accountId) throw new Refusal(409, 'conflict', `${employee.fullName} already has an account.`)
+      if (employee.accountId) throw conflict(`${employee.fullName} already has an account.`)
       refuseIfInactive(employee)
       checkRights(mine, rights)
 
@@ -56,7 +56,7 @@ export async function rightsForms (app, { db }) {
 
     async load (db, { params }) {
       const account = await readAccount(db, params.id)
-      return { account, mine: await readMine(db), typed: account, ROLE_NAMES, back: linkToAccount(account) }
+      return { account, mine: await readMine(db), typed: account, back: linkToAccount(account) }
     },
 
     async save (tx, rights, { account, mine, back }) {

@@ -42,8 +42,7 @@ export async function accountRoutes (app, { db }) {
       accounts: list.rows.map((account) => ({ ...account, ...shareOf(mine, account) })),
       sites: mine.sites,
       groups: GROUPS,
-      isFiltered: Boolean(search || site) || group.id !== 'all',
-      ROLE_NAMES
+      isFiltered: Boolean(search || site) || group.id !== 'all'
     })
   })
 
@@ -53,7 +52,7 @@ export async function accountRoutes (app, { db }) {
   app.get('/accounts/:id', async (request, reply) => {
     const account = await readAccount(db, request.params.id)
     const signedInOn = await readSignedInOn(db, account)
-    return reply.viewAsync('accounts/account', { account, ...shareOf(await readMine(db), account), signedInOn, ROLE_NAMES })
+    return reply.viewAsync('accounts/account', { account, ...shareOf(await readMine(db), account), signedInOn })
   })
 
   for (const forms of [rightsForms, accessForms]) app.register(forms, { db })

@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto'
-import { afterEach, beforeEach, describe, it } from 'node:test'
+import { after, before, beforeEach, describe, it } from 'node:test'
 import { expect } from 'expect'
 
 import { startConsole } from '../../../test/support/consoleClient.mjs'
-import { signInStaff } from '../../../test/support/shiftStaff.mjs'
+import { emptyRecords, signInStaff } from '../../../test/support/shiftStaff.mjs'
 
 const at = (time) => `2025-03-10T${time}:00+02:00`
 
 describe('the record of a blast', () => {
   let server, staff, callOut, markOut
+  before(async () => { staff = await signInStaff(server = await startConsole()) })
+  after(() => server.stop())
   beforeEach(async () => {
-    staff = await signInStaff(server = await startConsole())
+    await emptyRecords(server.db)
     await staff.punch(server.mine.ana, 'in', at('05:50'))
     callOut = await staff.startCallOut(at('14:00'))
     markOut = await staff.markOut(callOut, server.mine.ana, at('14:05'), 'face')
   })
-  afterEach(() => server.stop())
 
   const record = async ({ id } = callOut) => (await server.browser.get(`/console/blasts/${id}`)).text
   const clear = (silentHandsets) => staff.clear(callOut, at('14:25'), silentHandsets)

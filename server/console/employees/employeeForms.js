@@ -4,7 +4,7 @@ import { insertInto, sql, updateRow } from '../../database/index.js'
 import { field, formPage } from '../forms/index.js'
 import { describe, differences } from '../log/logChange.js'
 import { readCrewNames } from '../sites/crews.js'
-import { readSiteNames } from '../sites/sites.js'
+import { readSites } from '../sites/sites.js'
 import { linkToEmployee, nameOf, readEmployee } from './employees.js'
 
 const LABELS = {
@@ -34,7 +34,7 @@ const EMPLOYEE_FORM = {
 }
 
 async function loadChoices (db) {
-  const sites = await readSiteNames(db)
+  const sites = await readSites(db)
   const crews = await readCrewNames(db)
   const crewsBySite = sites.map(({ id, name }) => ({ name, options: crews.filter(({ siteId }) => siteId === id) }))
   return { sites, crewsBySite }

@@ -1,5 +1,4 @@
 import { sql } from '../../database/index.js'
-import { ROLE_NAMES } from '../accounts/accounts.js'
 import { readTunnels } from '../sites/tunnels.js'
 import { employeeForms } from './employeeForms.js'
 import { readEmployee } from './employees.js'
@@ -14,12 +13,12 @@ const GROUPS = [
 
 export async function employeeRoutes (app, { db }) {
   app.get('/employees', async (request, reply) =>
-    reply.viewAsync('employees/employees', { ...await searchRoster(db, request, GROUPS), ROLE_NAMES }))
+    reply.viewAsync('employees/employees', await searchRoster(db, request, GROUPS)))
 
   app.get('/employees/:id', async (request, reply) => {
     const employee = await readEmployee(db, request.params.id)
     const tunnels = await readTunnels(db, sql`superintendent_id = ${employee.accountId}`)
-    return reply.viewAsync('employees/employee', { employee, tunnels, ROLE_NAMES })
+    return reply.viewAsync('employees/employee', { employee, tunnels })
   })
 
   app.register(employeeForms, { db })

@@ -1,12 +1,12 @@
 import { sql } from '../../database/index.js'
 import { field, readForm } from '../forms/index.js'
 import { readPage } from '../paging.js'
-import { chosenGroup, hasWords, isChosen } from '../search.js'
+import { chosenGroup, hasWords, isChosen, SEARCH_BOX } from '../search.js'
 import { readCrewNames } from '../sites/crews.js'
-import { readSiteNames } from '../sites/sites.js'
+import { readSites } from '../sites/sites.js'
 import { selectEmployees } from './employees.js'
 
-export const PERSON_FILTERS = { search: field.optional(field.text()), site: field.optional(field.id) }
+export const PERSON_FILTERS = { ...SEARCH_BOX, site: field.optional(field.id) }
 
 export const isPerson = (search) => hasWords(sql`full_name || ' ' || number`, search)
 
@@ -23,5 +23,5 @@ export async function searchRoster (db, request, groups) {
   const condition = sql`${group.condition} and ${isPerson(search)}
     and ${isChosen(sql`home_site_id`, site)} and ${isChosen(sql`crew_id`, crew)}`
   const list = await readPage(db, request, selectEmployees(condition, search))
-  return { form, list, groups, group, crews, sites: await readSiteNames(db), isFiltered: Boolean(search || site) }
+  return { form, list, groups, group, crews, sites: await readSites(db), isFiltered: Boolean(search || site) }
 }

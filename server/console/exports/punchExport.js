@@ -4,7 +4,7 @@ import { doubtsAbout } from '../../timesheets/clockings.js'
 import { readPunches } from '../../timesheets/readRecords.js'
 import { bearsOn, peopleInBatches } from '../../timesheets/readTimesheets.js'
 import { wallClock } from '../../timesheets/wallClock.js'
-import { CORRECTIONS, DIRECTIONS, GEO_STATUSES, PROBLEMS, SOURCES } from '../../timesheets/words.js'
+import { CORRECTIONS, DIRECTIONS, GEO_STATUSES, problemsInWords, SOURCES } from '../../timesheets/words.js'
 import { asText } from './csv.js'
 import { personColumns, yesOrNo } from './personColumns.js'
 
@@ -38,7 +38,7 @@ export function punchExport (db, scope) {
       'Accuracy (m)': ({ punch }) => punch.accuracyM,
       'Tunnel-mouth fix': ({ punch }) => yesOrNo(punch.usedMouthFix),
       'Match score': ({ punch }) => punch.matchScore,
-      Flags: ({ punch }) => flagsOf(punch).map((flag) => PROBLEMS[flag]).join(', '),
+      Flags: ({ punch }) => problemsInWords(flagsOf(punch)),
       Correction: ({ punch }) => CORRECTIONS[punch.correction],
       'Recorded by': ({ punch }) => punch.capturedByName,
       Handset: ({ punch }) => asText(punch.handsetName),

@@ -1,7 +1,7 @@
 import { peopleInBatches, readTimesheets } from '../../timesheets/readTimesheets.js'
 import { entriesOf } from '../../timesheets/timesheet.js'
 import { wallClock } from '../../timesheets/wallClock.js'
-import { PROBLEMS, SOURCES } from '../../timesheets/words.js'
+import { problemsInWords, SOURCES } from '../../timesheets/words.js'
 import { asText } from './csv.js'
 import { personColumns, yesOrNo } from './personColumns.js'
 
@@ -33,7 +33,7 @@ export function timesheetExport (db, scope) {
       'Ended by': ({ shift }) => SOURCES[shift?.end.source],
       Corrected: ({ shift }) => shift && yesOrNo(shift.isCorrected),
       'Leave type': ({ leaveType }) => asText(leaveType),
-      Exception: ({ exception }) => exception?.problems.map((problem) => PROBLEMS[problem]).join(', ')
+      Exception: ({ exception }) => exception && problemsInWords(exception.problems)
     }
   }
 }

@@ -1,7 +1,7 @@
 import { doubtsAbout } from '../../timesheets/clockings.js'
 import { periodOf } from '../../timesheets/period.js'
 import { wallClock } from '../../timesheets/wallClock.js'
-import { PROBLEMS } from '../../timesheets/words.js'
+import { problemsInWords } from '../../timesheets/words.js'
 import { beganAt, selectVisits, stateOf } from '../visitors/visitLog.js'
 import { asText } from './csv.js'
 import { yesOrNo } from './personColumns.js'
@@ -30,7 +30,7 @@ export function visitorExport (db, scope) {
       'Signed in by': (visit) => visit.signedInByName,
       'Signed out by': (visit) => visit.signedOutByName,
       Signature: (visit) => yesOrNo(visit.hasSignature),
-      Flags: (visit) => doubtsAbout(visit).map((flag) => PROBLEMS[flag]).join(', ')
+      Flags: (visit) => problemsInWords(doubtsAbout(visit))
     }
   }
 }

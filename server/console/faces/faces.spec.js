@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto'
 import { after, before, describe, it } from 'node:test'
-import { FACE_MODEL_ID, FACE_VECTOR_LENGTH } from '@adit/rules'
+import { FACE_MODEL_ID } from '@adit/rules'
 import { expect } from 'expect'
 
+import { followFromNow, recordsFor, store } from '../../../test/support/apiRecords.mjs'
 import { startConsole } from '../../../test/support/consoleClient.mjs'
 import { sql } from '../../database/index.js'
 
@@ -15,11 +15,8 @@ describe('faces', () => {
   after(() => server.stop())
 
   async function enrol (fullName, modelId = FACE_MODEL_ID) {
-    const { id: employeeId } = await mine.addEmployee(fullName)
-    const vector = Array(FACE_VECTOR_LENGTH).fill(0.1)
-    const template = { id: randomUUID(), employeeId, vector, version: 1, modelId, enrolledAt: new Date().toISOString() }
-    expect((await supervisor.post('/face-templates', template)).status).toBe(201)
-    return template
+    const { faceTemplate } = recordsFor(mine, { employee: await mine.addEmployee(fullName) })
+    return store(supervisor, 'face-templates', faceTemplate({ modelId }))
   }
 
   const listed = async (show) => (await browser.get(`/console/faces?show=${show}`)).rowHeadings.join()
@@ -53,10 +50,10 @@ describe('faces', () => {
 
   it('takes a deleted template off handsets', async () => {
     const { id, employeeId } = await enrol('Raj Nair')
-    const handset = await server.followFeed(mine.accounts.otherSupervisor)
+    const readFeed = await followFromNow(await server.signIn(mine.accounts.otherSupervisor))
     await browser.post(`/console/faces/${employeeId}/delete`)
 
-    expect(await handset.news('removals')).toMatchObject([{ route: 'face-templates', recordId: id }])
+    expect((await readFeed()).recordsAt('removals')).toMatchObject([{ route: 'face-templates', recordId: id }])
   })
 
   it('does not claim to delete a template that is not there', async () => {

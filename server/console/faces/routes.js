@@ -1,8 +1,8 @@
 import { lock, sql } from '../../database/index.js'
 import { faceTemplates, retireTemplates } from '../../faces/faceTemplates.js'
-import { Refusal } from '../../http/Refusal.js'
 import { EMPLOYEES, IS_ENROLLED, linkToEmployee, nameOf, readEmployee } from '../employees/employees.js'
 import { searchRoster } from '../employees/searchRoster.js'
+import { conflict } from '../errors.js'
 import { formPage } from '../forms/index.js'
 
 const IS_MISSING = sql`active and not ${IS_ENROLLED}`
@@ -35,7 +35,7 @@ export async function faceRoutes (app, { db }) {
     async save (tx, values, { employee, back }) {
       await lock(tx, faceTemplates.lockKeyOf({ employeeId: employee.id }))
       const erased = await retireTemplates(tx, employee.id)
-      if (erased.length === 0) throw new Refusal(409, 'conflict', `${employee.fullName} has no face template.`)
+      if (erased.length === 0) throw conflict(`${employee.fullName} has no face template.`)
       return { summary: `Deleted the face template of ${nameOf(employee)}`, next: back.href }
     }
   })

@@ -1,12 +1,10 @@
 import multipart from '@fastify/multipart'
 
 import { malformed, Refusal } from '../../http/Refusal.js'
-import { fileSize } from '../format.js'
+import { fileTooLarge } from '../../imports/files/pastLimits.js'
 
 const MOST_PARTS = 20
 const ROOM_FOR_OTHER_FIELDS = 128 * 1024
-
-const tooLarge = (limit) => new Refusal(413, 'tooLarge', `The file is larger than the limit of ${fileSize(limit)}.`)
 
 async function readParts (request, limit) {
   const body = {}
@@ -16,7 +14,8 @@ async function readParts (request, limit) {
   for await (const part of request.parts({ limits, throwFileSizeLimit: false })) {
     const content = part.file ? await part.toBuffer() : String(part.value)
     bytesRead += content.length
-    if (part.file?.truncated || part.valueTruncated || bytesRead > limit + ROOM_FOR_OTHER_FIELDS) throw tooLarge(limit)
+    const isCutShort = part.file?.truncated || part.valueTruncated
+    if (isCutShort || bytesRead > limit + ROOM_FOR_OTHER_FIELDS) throw fileTooLarge(limit)
     body[part.fieldname] = part.file ? { filename: part.filename, bytes: content } : content
   }
   return body
@@ -29,7 +28,7 @@ export function acceptUploads (app) {
   app.addHook('preValidation', async (request) => {
     if (!request.isMultipart()) return
     const limit = request.routeOptions.bodyLimit
-    if (Number(request.headers['content-length']) > limit + ROOM_FOR_OTHER_FIELDS) throw tooLarge(limit)
+    if (Number(request.headers['content-length']) > limit + ROOM_FOR_OTHER_FIELDS) throw fileTooLarge(limit)
 
     request.body = await readParts(request, limit).catch((error) => {
       throw error instanceof Refusal ? error : malformed('The upload could not be read. Go back and send it again.')

@@ -1,12 +1,10 @@
 import { sql } from '../../database/index.js'
-import { Refusal } from '../../http/Refusal.js'
 import { nameOf } from '../employees/employees.js'
-import { found } from '../errors.js'
-import { field, formPage, readForm } from '../forms/index.js'
+import { conflict, found } from '../errors.js'
+import { formPage, readForm } from '../forms/index.js'
 import { readPage } from '../paging.js'
-import { hasWords } from '../search.js'
+import { hasWords, SEARCH_BOX } from '../search.js'
 
-const FILTERS = { search: field.optional(field.text()) }
 const back = { href: '/console/handsets', label: 'Handsets' }
 
 const selectHandsets = (condition) => sql`
@@ -29,7 +27,7 @@ const outcome = (verb, handset) => ({
 
 export async function handsetRoutes (app, { db }) {
   app.get('/handsets', async (request, reply) => {
-    const form = readForm(request, FILTERS)
+    const form = readForm(request, SEARCH_BOX)
     const isWanted = hasWords(sql`concat_ws(' ', handsets.name, full_name, number)`, form.values.search)
     return reply.viewAsync('handsets/handsets', { form, list: await readPage(db, request, selectHandsets(isWanted)) })
   })
@@ -48,7 +46,7 @@ export async function handsetRoutes (app, { db }) {
     view: 'handsets/restore',
     load,
     async save (tx, values, { handset }) {
-      if (!handset.revokedAt) throw new Refusal(409, 'conflict', 'This handset is not revoked.')
+      if (!handset.revokedAt) throw conflict('This handset is not revoked.')
       // Its old tokens may have been copied while it was lost.
       await tx.row(sql`delete from sessions where handset_id = ${handset.id}`)
       await tx.row(sql`update handsets set revoked_at = null where id = ${handset.id}`)

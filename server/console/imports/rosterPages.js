@@ -3,7 +3,7 @@ import pLimit from 'p-limit'
 import { BadRows, IMPORT_LIMITS, importRoster, OutdatedPreview, previewRoster, totalsOf } from '../../imports/index.js'
 import { redirectWith } from '../flash.js'
 import { field, newForm, submitForm } from '../forms/index.js'
-import { readSiteNames } from '../sites/sites.js'
+import { readSites } from '../sites/sites.js'
 import { carriedFile, CARRIES_A_FILE, toCarry, UPLOADS_A_FILE } from './carriedFile.js'
 
 // The largest roster takes about 100 MB to read.
@@ -24,7 +24,7 @@ function showRefusal (reply, file, error) {
 
 export async function rosterPages (app, { db }) {
   const showUpload = async (reply, form) =>
-    reply.viewAsync('imports/roster', { form, sites: await readSiteNames(db), limits: IMPORT_LIMITS })
+    reply.viewAsync('imports/roster', { form, sites: await readSites(db), limits: IMPORT_LIMITS })
 
   app.get('/imports/roster', (request, reply) => showUpload(reply, newForm()))
 

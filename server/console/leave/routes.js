@@ -1,20 +1,16 @@
 import { sql } from '../../database/index.js'
-import { Refusal } from '../../http/Refusal.js'
 import { nameOf } from '../employees/employees.js'
-import { found } from '../errors.js'
+import { isPerson, PERSON_FILTERS } from '../employees/searchRoster.js'
+import { conflict, found } from '../errors.js'
 import { day } from '../format.js'
 import { field, FieldRefusal, formPage, readForm } from '../forms/index.js'
 import { readPage } from '../paging.js'
-import { hasWords, isChosen } from '../search.js'
-import { readSiteNames } from '../sites/sites.js'
+import { isChosen } from '../search.js'
+import { readSites } from '../sites/sites.js'
 
 const STATUSES = { pending: 'Pending', approved: 'Approved', rejected: 'Rejected', withdrawn: 'Withdrawn' }
 
-const FILTERS = {
-  search: field.optional(field.text()),
-  site: field.optional(field.id),
-  status: field.optional(field.oneOf(Object.keys(STATUSES)))
-}
+const FILTERS = { ...PERSON_FILTERS, status: field.optional(field.oneOf(Object.keys(STATUSES))) }
 
 const selectLeave = (condition, order = sql`start_date`) => sql`
   select leave_requests.*, end_date - start_date + 1 as days, full_name, number, crew_id, sites.name as site_name, time_zone,
@@ -31,11 +27,11 @@ const readCrewMatesAway = (db, leave) => db.rows(selectLeave(sql`
 
 const datesOf = ({ startDate, endDate }) => startDate === endDate ? day(startDate) : `${day(startDate)} to ${day(endDate)}`
 
-async function decide (tx, { decision, reason }, { leave, administrator }) {
+async function decide (tx, { decision, reason }, { leave }, administrator) {
   // Locked, so that a withdrawal or another decision either is seen here or waits and then sees this one.
   const { status } = await tx.row(sql`select status from leave_requests where id = ${leave.id} for update`)
   if (status !== 'pending') {
-    throw new Refusal(409, 'tooLate', `This request was ${status} in the meantime, so your decision was not saved.`)
+    throw conflict(`This request was ${status} in the meantime, so your decision was not saved.`)
   }
   if (decision === 'rejected' && !reason) throw new FieldRefusal('reason', 'Say why it is rejected.')
 
@@ -58,19 +54,19 @@ export async function leaveRoutes (app, { db }) {
     const { search, site } = form.values
     const status = form.values.status ?? 'pending'
     const list = await readPage(db, request, selectLeave(
-      sql`status = ${status} and ${isChosen(sql`home_site_id`, site)} and ${hasWords(sql`full_name || ' ' || number`, search)}`,
+      sql`status = ${status} and ${isChosen(sql`home_site_id`, site)} and ${isPerson(search)}`,
       status === 'pending' ? sql`start_date` : sql`start_date desc`
     ))
-    const sites = await readSiteNames(db)
+    const sites = await readSites(db)
     return reply.viewAsync('leave/requests', { form, status, sites, list })
   })
 
   formPage(app, db, '/leave/:id', {
     view: 'leave/request',
     fields: { decision: field.oneOf(['approved', 'rejected']), reason: field.optional(field.lines()) },
-    async load (db, { params, administrator }) {
+    async load (db, { params }) {
       const leave = found(await db.row(selectLeave(sql`leave_requests.id = ${params.id}`)))
-      return { leave, administrator, crewMatesAway: await readCrewMatesAway(db, leave) }
+      return { leave, crewMatesAway: await readCrewMatesAway(db, leave) }
     },
     save: decide
   })

@@ -1,10 +1,9 @@
 import { sql } from '../../database/index.js'
 import { found } from '../errors.js'
-import { field, readForm } from '../forms/index.js'
+import { readForm } from '../forms/index.js'
 import { readPage } from '../paging.js'
-import { hasWords } from '../search.js'
+import { hasWords, SEARCH_BOX } from '../search.js'
 
-const FILTERS = { search: field.optional(field.text()) }
 const LINES_IN_THE_LIST = 8
 
 const selectEntries = (details, condition) => sql`
@@ -21,7 +20,7 @@ async function readZones (db, { query }) {
 
 export async function logRoutes (app, { db }) {
   app.get('/log', async (request, reply) => {
-    const form = readForm(request, FILTERS)
+    const form = readForm(request, SEARCH_BOX)
     const isWanted = hasWords(sql`concat_ws(' ', summary, name, array_to_string(details, ' '))`, form.values.search)
     const list = await readPage(db, request, selectEntries(sql`details[:${LINES_IN_THE_LIST}]`, isWanted))
     return reply.viewAsync('log/log', { form, list, ...await readZones(db, request) })

@@ -1,6 +1,5 @@
 import { sql } from '../../database/index.js'
-import { Refusal } from '../../http/Refusal.js'
-import { found } from '../errors.js'
+import { conflict, found } from '../errors.js'
 import { field, formPage } from '../forms/index.js'
 import { differences } from '../log/logChange.js'
 import { deleteCrew, readCrews } from './crews.js'
@@ -49,7 +48,7 @@ export async function crewForms (app, { db }) {
     load: loadCrew,
 
     async save (tx, values, { crew, site, back }) {
-      if (!crew.isEmpty) throw new Refusal(409, 'conflict', 'Move its members to another crew first, inactive ones too.')
+      if (!crew.isEmpty) throw conflict('Move its members to another crew first, inactive ones too.')
       await deleteCrew(tx, crew)
       return { summary: `Deleted the crew ${crew.name} at ${site.name}`, next: back.href }
     }

@@ -1,6 +1,7 @@
 import { after, before, describe, it } from 'node:test'
 import { expect } from 'expect'
 
+import { followFromNow } from '../../../test/support/apiRecords.mjs'
 import { startConsole } from '../../../test/support/consoleClient.mjs'
 import { sql } from '../../database/index.js'
 
@@ -13,10 +14,10 @@ describe('sites, tunnels and crews', () => {
   const giveTunnelB = ({ id }) => browser.post(`/console/tunnels/${mine.tunnelB.id}`, { name: 'Tunnel B', superintendentId: id })
 
   it('sends a new site to handsets with its time zone and tolerance', async () => {
-    const handset = await server.followFeed(mine.accounts.gate)
+    const readFeed = await followFromNow(await server.signIn(mine.accounts.gate))
     await addSite({ name: 'East', toleranceM: 0 })
 
-    expect(await handset.news('sites')).toMatchObject([{ name: 'East', timeZone: 'America/Lima', toleranceM: 0 }])
+    expect((await readFeed()).recordsAt('sites')).toMatchObject([{ name: 'East', timeZone: 'America/Lima', toleranceM: 0 }])
   })
 
   it('says what a missing geofence costs', async () => {
@@ -43,11 +44,12 @@ describe('sites, tunnels and crews', () => {
 
   it('tells a superintendent\'s handset of a tunnel that they were given', async () => {
     const successor = await mine.addAccount('Omar Said', 'superintendent')
-    const handset = await server.followFeed(successor)
+    const readFeed = await followFromNow(await server.signIn(successor))
     await giveTunnelB(successor)
 
-    expect(await handset.news('tunnels')).toMatchObject([{ id: mine.tunnelB.id, superintendentId: successor.id }])
-    expect(await handset.news('accounts'))
+    const { recordsAt } = await readFeed()
+    expect(recordsAt('tunnels')).toMatchObject([{ id: mine.tunnelB.id, superintendentId: successor.id }])
+    expect(recordsAt('accounts'))
       .toContainEqual(expect.objectContaining({ id: successor.id, tunnelIds: [mine.tunnelB.id] }))
   })
 
@@ -77,10 +79,10 @@ describe('sites, tunnels and crews', () => {
   it('takes a deleted crew off handsets', async () => {
     await browser.post(`/console/sites/${mine.north.id}/crews/new`, { name: 'Drilers' })
     const { id } = await server.db.row(sql`select id from crews where name = 'Drilers'`)
-    const handset = await server.followFeed(mine.accounts.supervisor)
+    const readFeed = await followFromNow(await server.signIn(mine.accounts.supervisor))
     await browser.post(`/console/crews/${id}/delete`)
 
-    expect(await handset.news('removals')).toMatchObject([{ route: 'crews', recordId: id }])
+    expect((await readFeed()).recordsAt('removals')).toMatchObject([{ route: 'crews', recordId: id }])
   })
 
   it('keeps a crew that has members', async () => {

@@ -6,6 +6,7 @@ import { readUnderground } from '../../roll/readRoll.js'
 import { readAlarms } from '../blasts/readAlarms.js'
 import { inWords, readAccountNames } from '../blasts/rollRows.js'
 import { describeSilentHandset } from '../blasts/silentHandset.js'
+import { readSites } from '../sites/sites.js'
 import { selectVisits } from '../visitors/visitLog.js'
 
 async function readTunnel (db, tunnel, now) {
@@ -45,7 +46,7 @@ export async function readSurface (db, now) {
     .map((visit) => ({ ...visit, isOverstayed: isOverstayed(visit, now) }))
   const handsets = await readHandsets(db)
 
-  const sites = (await db.rows(sql`select id, name, time_zone from sites order by lower(name)`)).map((site) => ({
+  const sites = (await readSites(db)).map((site) => ({
     ...site,
     tunnels: tunnels.filter(({ siteId }) => siteId === site.id),
     visits: visits.filter(({ siteId }) => siteId === site.id),

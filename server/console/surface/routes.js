@@ -1,7 +1,6 @@
 import { sql } from '../../database/index.js'
-import { Refusal } from '../../http/Refusal.js'
 import { readAlarms } from '../blasts/readAlarms.js'
-import { found } from '../errors.js'
+import { conflict, found } from '../errors.js'
 import { formPage } from '../forms/index.js'
 import { readSurface } from './readSurface.js'
 
@@ -12,30 +11,22 @@ export async function surfaceRoutes (app, { db }) {
   app.get('/surface', async (request, reply) => reply.viewAsync('surface/record', await readSurface(db, Date.now())))
 
   formPage(app, db, '/alarms/:id/acknowledge', {
-    view: 'confirm',
-    fields: {},
+    view: 'surface/acknowledge',
 
-    async load (db, { params, administrator }) {
+    async load (db, { params }) {
       const alarm = found((await readAlarms(db, sql`alarms.id = ${params.id}`))[0])
-      return {
-        alarm,
-        administrator,
-        title: 'Acknowledge the alarm',
-        back: { href: '/console', label: 'Surface record' },
-        warning: `${alarm.headline}: ${alarm.people.map(({ name }) => name).join(', ')}.`,
-        consequence: 'Do this only once the tunnel’s superintendent knows. It ends the alarm here and on every handset, ' +
-          'even one that has not shown it yet. It takes nobody off the roll.',
-        button: 'Acknowledge'
-      }
+      const warning = `${alarm.headline}: ${alarm.people.map(({ name }) => name).join(', ')}.`
+      return { alarm, warning, back: { href: '/console', label: 'Surface record' } }
     },
 
-    async save (tx, values, { alarm, administrator, warning }) {
+    async save (tx, values, { alarm, warning, back }, administrator) {
       const acknowledged = await tx.row(sql`
         update alarms set acknowledged_at = now(), acknowledged_by_administrator = ${administrator.id}
         where id = ${alarm.id} and acknowledged_at is null returning id`)
-      if (!acknowledged) throw new Refusal(409, 'tooLate', 'Someone has acknowledged this alarm already.')
+      if (!acknowledged) throw conflict('Someone has acknowledged this alarm already.')
 
-      return { summary: `Acknowledged an alarm at ${alarm.tunnelName}, ${alarm.siteName}`, details: [warning], next: '/console' }
+      const summary = `Acknowledged an alarm at ${alarm.tunnelName}, ${alarm.siteName}`
+      return { summary, details: [warning], next: back.href }
     }
   })
 }

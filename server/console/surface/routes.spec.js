@@ -1,18 +1,19 @@
-import { afterEach, beforeEach, describe, it } from 'node:test'
+import { after, before, beforeEach, describe, it } from 'node:test'
 import { expect } from 'expect'
 
 import { startConsole, startEmptyConsole } from '../../../test/support/consoleClient.mjs'
-import { hoursAgo, NO_FIX, signInStaff } from '../../../test/support/shiftStaff.mjs'
+import { emptyRecords, hoursAgo, NO_FIX, signInStaff } from '../../../test/support/shiftStaff.mjs'
 import { readSurface } from './readSurface.js'
 
 describe('the surface record', () => {
   let server, staff, ana, ben
-  beforeEach(async () => {
+  before(async () => {
     staff = await signInStaff(server = await startConsole())
     ana = server.mine.ana
     ben = server.mine.ben
   })
-  afterEach(() => server.stop())
+  after(() => server.stop())
+  beforeEach(() => emptyRecords(server.db))
 
   const frontPage = async () => (await server.browser.get('/console')).text
 

@@ -21,7 +21,6 @@
 
 .site-head { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 2px 16px; margin-top: 12px; break-after: avoid }
 .site-head h2 { font-size: 1.75rem }
-.panel h3 { font-size: 1.375rem }
 .panel > header:last-child { border: 0; break-after: auto }
 .panel.danger .button { border-color: var(--text) }
 .counts { display: flex; flex-wrap: wrap; align-items: baseline; gap: 4px 20px }

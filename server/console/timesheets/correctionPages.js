@@ -3,7 +3,6 @@ import { HOUR, toInstant } from '@adit/rules'
 import { sql } from '../../database/index.js'
 import { malformed } from '../../http/Refusal.js'
 import { doubtsAbout } from '../../timesheets/clockings.js'
-import { addClocking, ruleOn, takeBack } from '../../timesheets/corrections.js'
 import { readRecord } from '../../timesheets/readRecords.js'
 import { readPeople } from '../../timesheets/readTimesheets.js'
 import { dayAt, timesShowing } from '../../timesheets/wallClock.js'
@@ -12,6 +11,7 @@ import { nameOf } from '../employees/employees.js'
 import { found } from '../errors.js'
 import { dateTime } from '../format.js'
 import { field, FieldRefusal, formPage, readForm } from '../forms/index.js'
+import { addClocking, readCorrection, ruleOn, takeBack } from './corrections.js'
 import { readScope } from './scope.js'
 
 const PLACE = { direction: field.oneOf(Object.keys(DIRECTIONS)), tunnelId: field.id }
@@ -49,12 +49,12 @@ export async function correctionPages (app, { db }) {
       const person = await readPerson(db, request)
       const scope = await readScope(db, request, person.homeSiteId)
       const back = { href: `/console/timesheets/${person.id}?${scope.query}`, label: person.fullName }
-      return { person, scope, back, authorId: request.administrator.id, ...await load(db, request, scope) }
+      return { person, scope, back, ...await load(db, request, scope) }
     },
 
-    async save (tx, values, data) {
-      const { person, scope, back, authorId } = data
-      const { verb, clocking } = await correct(tx, values, data, { authorId, reason: values.reason })
+    async save (tx, values, data, administrator) {
+      const { person, scope, back } = data
+      const { verb, clocking } = await correct(tx, values, data, { authorId: administrator.id, reason: values.reason })
       const when = dateTime(clocking.at, scope.site.timeZone)
       return {
         summary: `${verb} the ${DIRECTIONS[clocking.direction]} of ${nameOf(person)} on ${when}`,
@@ -100,10 +100,7 @@ export async function correctionPages (app, { db }) {
 
   correctionPage('/corrections/:id/take-back', {
     view: 'timesheets/takeBack',
-    load: async (db, { params: { id, employeeId } }) => ({
-      correction: found(await db.row(sql`
-        select * from corrections where id = ${id} and employee_id = ${employeeId} and kind <> 'takeBack'`))
-    }),
+    load: async (db, { params }) => ({ correction: await readCorrection(db, params) }),
     async correct (tx, values, { correction }, why) {
       await takeBack(tx, correction, why)
       return { verb: 'Took back the correction to', clocking: correction }

@@ -1,17 +1,12 @@
-import { sql } from '../../database/index.js'
 import { needsDecision } from '../../timesheets/exceptions.js'
-import { bearsOn, readTimesheets } from '../../timesheets/readTimesheets.js'
+import { readTimesheets } from '../../timesheets/readTimesheets.js'
 import { readExceptions, readSummary } from '../../timesheets/summary.js'
 import { entriesOf } from '../../timesheets/timesheet.js'
 import * as words from '../../timesheets/words.js'
 import { pageAt } from '../paging.js'
 import { correctionPages, readPerson } from './correctionPages.js'
+import { readCorrections } from './corrections.js'
 import { readFilter } from './scope.js'
-
-const readCorrections = (db, scope, person) => db.rows(sql`
-  select *, (select name from administrators where id = author_id) as author_name,
-    exists (select from standing_corrections where id = corrections.id) as is_standing
-  from corrections where ${bearsOn(scope, [person.id])} order by made_at`)
 
 export async function timesheetRoutes (app, { db }) {
   app.addHook('onRequest', async (request, reply) => { Object.assign(reply.locals, { words, needsDecision }) })

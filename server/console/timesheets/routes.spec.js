@@ -1,24 +1,29 @@
-import { afterEach, beforeEach, describe, it } from 'node:test'
+import { after, before, beforeEach, describe, it } from 'node:test'
 import { expect } from 'expect'
 
 import { startConsole } from '../../../test/support/consoleClient.mjs'
-import { NO_FIX, signInStaff } from '../../../test/support/shiftStaff.mjs'
+import { emptyRecords, NO_FIX, signInStaff } from '../../../test/support/shiftStaff.mjs'
 import { sql } from '../../database/index.js'
 
 const at = (time, day = '03-10') => `2025-${day}T${time}+02:00`
 
 describe('the timesheet pages', () => {
   let server, staff, mine
-  beforeEach(async () => {
+  before(async () => {
     staff = await signInStaff(server = await startConsole())
     mine = server.mine
   })
-  afterEach(() => server.stop())
+  after(() => server.stop())
+  beforeEach(() => emptyRecords(server.db))
 
   const open = (path, query) =>
     server.browser.get(`/console/timesheets${path}?${new URLSearchParams({ from: '2025-03-01', to: '2025-03-31', ...query })}`)
   const hours = async (query) => (await open('', query)).text
   const exceptions = async (query) => (await open('/exceptions', query)).text
+
+  const deactivate = ({ id }) => server.db.row(sql`update employees set active = false where id = ${id}`)
+  const giveSupervisorRole = (role) =>
+    server.db.row(sql`update accounts set role = ${role} where id = ${mine.accounts.supervisor.id}`)
 
   async function workDay (employee) {
     await staff.punch(employee, 'in', at('06:00'))
@@ -49,10 +54,11 @@ describe('the timesheet pages', () => {
   })
 
   it('still pays someone who has since been deactivated', async () => {
-    await workDay(mine.ana)
-    await server.db.row(sql`update employees set active = false where id = ${mine.ana.id}`)
+    const leaver = await mine.addEmployee('Leo Vega', { crew: mine.drillers })
+    await workDay(leaver)
+    await deactivate(leaver)
 
-    expect(await hours()).toMatch(/Ana Ruvo \w+ Drillers 1 8 h 00 min/)
+    expect(await hours()).toMatch(/Leo Vega \w+ Drillers 1 8 h 00 min/)
   })
 
   it('counts leave only once it is approved', async () => {
@@ -81,10 +87,12 @@ describe('the timesheet pages', () => {
     expect(await exceptions()).toMatch(/Ana Ruvo .* Rejected by the geofence .* Ben Okoro .* No fix .* Inés Muñoz .* Sighting only/)
   })
 
-  it('lists every flag that the server put on a punch', async () => {
-    await server.db.row(sql`update employees set active = false where id = ${mine.ana.id}`)
-    await server.db.row(sql`update accounts set role = 'employee' where id = ${mine.accounts.supervisor.id}`)
-    await staff.punch(mine.ana, 'in', at('06:00'), { mocked: true, timeInDoubt: true })
+  it('lists every flag that the server put on a punch', async (test) => {
+    const leaver = await mine.addEmployee('Max Cele')
+    await deactivate(leaver)
+    await giveSupervisorRole('employee')
+    test.after(() => giveSupervisorRole('supervisor'))
+    await staff.punch(leaver, 'in', at('06:00'), { mocked: true, timeInDoubt: true })
 
     expect(await exceptions()).toContain('Maker lost rights Mocked position Deactivated employee Time in doubt')
   })

@@ -5,6 +5,7 @@ import { dayAt } from '../../timesheets/wallClock.js'
 import { day } from '../format.js'
 import { field, readForm } from '../forms/index.js'
 import { readCrewNames } from '../sites/crews.js'
+import { readSites } from '../sites/sites.js'
 
 const LONGEST_PERIOD_DAYS = 366
 
@@ -42,7 +43,7 @@ async function scopeOf (db, site, crew, typed) {
  * `scope` is null while `form` has errors, or when there is no site. Its `query` asks for the same again.
  */
 export async function readFilter (db, request, usualSiteId) {
-  const sites = await db.rows(sql`select id, name, time_zone from sites order by lower(name)`)
+  const sites = await readSites(db)
   const crews = await readCrewNames(db)
   const asked = readForm(request, FIELDS)
 

@@ -1,12 +1,10 @@
 import { sql } from '../../database/index.js'
 import { found } from '../errors.js'
-import { field, readForm } from '../forms/index.js'
+import { readForm } from '../forms/index.js'
 import { readPage } from '../paging.js'
-import { hasWords } from '../search.js'
+import { hasWords, SEARCH_BOX } from '../search.js'
 import { readFilter } from '../timesheets/scope.js'
 import { beganAt, selectVisits, stateOf } from './visitLog.js'
-
-const FIELDS = { search: field.optional(field.text()) }
 
 // The markup is whatever a handset sent. In an <img> it is inert. Opened by its address, it is a document in a
 // sandbox, where it runs no script, loads nothing and has no part in the console's origin.
@@ -15,7 +13,7 @@ const SIGNATURE_POLICY = "default-src 'none'; form-action 'none'; frame-ancestor
 export async function visitorRoutes (app, { db }) {
   app.get('/visitors', async (request, reply) => {
     const { status, ...filter } = await readFilter(db, request)
-    const { search } = readForm(request, FIELDS).values
+    const { search } = readForm(request, SEARCH_BOX).values
     filter.form.typed.search = search
     if (!filter.scope) return reply.code(status).viewAsync('visitors/log', filter)
 

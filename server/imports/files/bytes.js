@@ -1,15 +1,15 @@
 import { isUtf8 } from 'node:buffer'
 import { setImmediate as nextTurn } from 'node:timers/promises'
 
-import { fileSize } from '../../console/format.js'
 import { IMPORT_LIMITS } from '../limits.js'
-import { tooLarge, unreadable } from '../wording.js'
+import { unreadable } from '../wording.js'
+import { fileTooLarge } from './pastLimits.js'
 
 const SLICE_BYTES = 64 * 1024
 
 export function checkFileSize (bytes, limit = IMPORT_LIMITS.fileBytes) {
   if (bytes.length === 0) throw unreadable('The file is empty.')
-  if (bytes.length > limit) throw tooLarge(`The file is larger than the limit of ${fileSize(limit)}.`)
+  if (bytes.length > limit) throw fileTooLarge(limit)
 }
 
 export const startsWithBytes = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex

@@ -1,8 +1,10 @@
 import { LIMITS } from '@adit/rules'
 
-import { count } from '../../console/format.js'
+import { count, fileSize } from '../../console/format.js'
 import { IMPORT_LIMITS } from '../limits.js'
 import { tooLarge } from '../wording.js'
+
+export const fileTooLarge = (limit) => tooLarge(`The file is larger than the limit of ${fileSize(limit)}.`)
 
 export const tooManyRows = () =>
   tooLarge(`The file has more than the limit of ${count(IMPORT_LIMITS.rows)} rows. Split it, and import each part.`)

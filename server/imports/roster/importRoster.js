@@ -4,6 +4,7 @@ import { plural } from '../../console/format.js'
 import { logChange } from '../../console/log/logChange.js'
 import { columns, insertInto, sql } from '../../database/index.js'
 import { Refusal } from '../../http/Refusal.js'
+import { slicesOf } from '../../slicesOf.js'
 import { lineOnCrew, lineOnEmployee, totalsOf } from './describePlan.js'
 import { crewKey, planRoster } from './planRoster.js'
 import { readRoster } from './readRoster.js'
@@ -50,10 +51,9 @@ async function write (tx, { newCrews, toWrite }, mine) {
   const withCrewId = (employee) =>
     ({ ...employee, crewId: employee.crew && crewIds.get(crewKey(employee.homeSiteId, employee.crew)) })
 
-  for (let start = 0; start < toWrite.length; start += ROWS_PER_STATEMENT) {
-    const employees = toWrite.slice(start, start + ROWS_PER_STATEMENT).map(withCrewId)
+  for (const employees of slicesOf(toWrite, ROWS_PER_STATEMENT)) {
     await tx.row(sql`
-      ${insertInto('employees', ['number', ...CHANGEABLE_FIELDS], employees)}
+      ${insertInto('employees', ['number', ...CHANGEABLE_FIELDS], employees.map(withCrewId))}
       on conflict (lower(number)) do update set (${columns(CHANGEABLE_FIELDS)}) =
         (excluded.full_name, excluded.home_site_id, excluded.crew_id, excluded.is_contractor, excluded.active)`)
   }

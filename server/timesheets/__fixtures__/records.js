@@ -4,7 +4,7 @@ import { periodOf } from '../period.js'
 import { timesheetOf } from '../timesheet.js'
 
 export const ZONE = 'Africa/Johannesburg'
-export const MARCH = periodOf('2027-03-01', '2027-03-31', ZONE)
+const MARCH = periodOf('2027-03-01', '2027-03-31', ZONE)
 
 /** '06:00' is on 9 March 2027 in Johannesburg, and '03-10 06:00' on another day of that year. */
 export const at = (when) => Date.parse(`2027-${when.includes(' ') ? when.replace(' ', 'T') : `03-09T${when}`}+02:00`)

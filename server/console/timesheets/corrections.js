@@ -1,20 +1,25 @@
-import { insertInto, lock, sql } from '../database/index.js'
-import { Refusal } from '../http/Refusal.js'
+import { insertInto, sql } from '../../database/index.js'
+import { bearsOn } from '../../timesheets/readTimesheets.js'
+import { conflict, found } from '../errors.js'
 
-const conflict = (message) => new Refusal(409, 'conflict', message)
+export const readCorrections = (db, scope, person) => db.rows(sql`
+  select *, (select name from administrators where id = author_id) as author_name,
+    exists (select from standing_corrections where id = corrections.id) as is_standing
+  from corrections where ${bearsOn(scope, [person.id])} order by made_at`)
 
-/** Holds the employee's corrections still until the transaction ends, so that a form sent twice is stored once. */
-async function isStanding (tx, employeeId, condition) {
-  await lock(tx, `corrections ${employeeId}`)
-  return Boolean(await tx.row(sql`select from standing_corrections where employee_id = ${employeeId} and ${condition}`))
-}
+export const readCorrection = async (db, { id, employeeId }) => found(await db.row(sql`
+  select * from corrections where id = ${id} and employee_id = ${employeeId} and kind <> 'takeBack'`))
+
+const isStanding = async (tx, employeeId, condition) =>
+  Boolean(await tx.row(sql`select from standing_corrections where employee_id = ${employeeId} and ${condition}`))
 
 function store (tx, { employeeId, tunnelId, direction, at }, particulars) {
   const correction = { employeeId, tunnelId, direction, at, ...particulars }
   return tx.row(insertInto('corrections', Object.keys(correction), [correction]))
 }
 
-// Each of these takes `why`, which is { authorId, reason }.
+// Each of these takes `why`, which is { authorId, reason }. formPage runs one at a time, so its check still holds
+// when it stores.
 
 export async function addClocking (tx, clocking, why) {
   const { employeeId, direction, at } = clocking

@@ -1,2 +1,0 @@
-th, td { vertical-align: middle }
-.row-actions .button { width: 100% }
