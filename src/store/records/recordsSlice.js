@@ -36,8 +36,8 @@ export const recordsSlice = createSlice({
 
     recordsDropped: (state, { payload }) => change(state, payload, leftWhenDropped),
 
-    postsQueued: (state, { payload }) => change(state, payload,
-      (entry, { sequence, record }) => ({ ...entry, posts: [...entry?.posts ?? [], { sequence, record, state: 'pending' }] })),
+    postsQueued: (state, { payload }) => change(state, payload, (entry, { sequence, record }) =>
+      ({ ...entry, posts: [...entry?.posts ?? [], { sequence, record, state: 'pending' }] })),
 
     postsAnswered: (state, { payload }) => change(state, payload, (entry, { sequence, stored, sentAt, error }) => stored
       ? changePost(entry && { ...entry, stored }, sequence, { state: 'sent', sentAt })

@@ -25,7 +25,8 @@ export function selectRecord (state, route, id) {
 }
 
 export const selectRecordsOfPerson = (state, route, personId) =>
-  recordsInShard(selectShards(state, route)[shardIndexOf(personId)], route).filter((record) => personIdOf(record) === personId)
+  recordsInShard(selectShards(state, route)[shardIndexOf(personId)], route)
+    .filter((record) => personIdOf(record) === personId)
 
 const postsInShard = weakMapMemoize((shard) => Object.values(shard).flatMap((entry) => entry.posts ?? []))
 
@@ -54,10 +55,12 @@ function addUp (tallies) {
 const tallyShard = weakMapMemoize((shard, route) => {
   const unsent = postsInShard(shard).filter((post) => post.state !== 'sent')
   const failed = unsent.filter((post) => post.state === 'failed').length
-  return { pending: unsent.length - failed, failed, entries: unsent.filter((post) => mayBeAnEntry(route, post.record)).length }
+  const entries = unsent.filter((post) => mayBeAnEntry(route, post.record)).length
+  return { pending: unsent.length - failed, failed, entries }
 })
 const tallyRoute = weakMapMemoize((shards, route) => addUp(shards.map((shard) => tallyShard(shard, route))))
-const tallyAll = weakMapMemoize((records) => addUp(Object.entries(records).map(([route, shards]) => tallyRoute(shards, route))))
+const tallyAll = weakMapMemoize((records) =>
+  addUp(Object.entries(records).map(([route, shards]) => tallyRoute(shards, route))))
 
 /** How many posts are `pending` and `failed`, and how many of both may be `entries` on a roll. */
 export const selectQueueCounts = (state) => tallyAll(state.records)

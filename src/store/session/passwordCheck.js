@@ -8,7 +8,8 @@ const ITERATIONS = 600_000
 
 async function stretch ({ subtle }, password, salt) {
   const key = await subtle.importKey('raw', new TextEncoder().encode(password), 'PBKDF2', false, ['deriveBits'])
-  const bits = await subtle.deriveBits({ name: 'PBKDF2', hash: 'SHA-256', salt: toByteArray(salt), iterations: ITERATIONS }, key, 256)
+  const algorithm = { name: 'PBKDF2', hash: 'SHA-256', salt: toByteArray(salt), iterations: ITERATIONS }
+  const bits = await subtle.deriveBits(algorithm, key, 256)
   return fromByteArray(new Uint8Array(bits))
 }
 
@@ -17,4 +18,5 @@ export async function makePasswordCheck (crypto, password) {
   return { salt, stretched: await stretch(crypto, password, salt) }
 }
 
-export const passesCheck = async (crypto, password, { salt, stretched }) => await stretch(crypto, password, salt) === stretched
+export const passesCheck = async (crypto, password, { salt, stretched }) =>
+  await stretch(crypto, password, salt) === stretched

@@ -2,9 +2,10 @@ import { DAY } from '@adit/rules'
 import { HttpResponse } from 'msw'
 
 import { server, signedInHandset } from '../../../test/acceptance/harness'
-import { ana, ben, gateOfficer, otherSupervisor, supervisor, worker } from '../../../test/fakeServer'
+import { ana, ben, gateOfficer, north, otherSupervisor, south, supervisor, tunnelA, worker } from '../../../test/fakeServer'
 import { clockIn, flush, handTo, intercept, queueOf, restart, select, skipAhead, sync } from '../../../test/support/storeSteps'
 import { selectTemplates } from '../faces'
+import { selectSite, selectTunnel } from '../roster'
 import { selectAccount, selectWhySessionEnded } from '.'
 
 let handset
@@ -103,6 +104,21 @@ describe('a shared handset', () => {
 
     await handTo(handset, supervisor)
 
+    expect(select(handset, selectTemplates).has(ana.id)).toBe(true)
+  })
+
+  it('keeps the tunnels, fence and templates for a supervisor who has lent it to someone from another site', async () => {
+    intercept('/auth/login', async ({ request }) => {
+      const { body } = server.answer({ url: request.url, body: await request.json() })
+      const pack = { ...body.pack, sites: [{ ...north, geofence: [] }, south], tunnels: [], faceTemplates: [] }
+      return HttpResponse.json({ ...body, pack, account: { ...body.account, siteIds: [south.id] } })
+    })
+    await handTo(handset, otherSupervisor)
+    handset.world.setFlightMode(true)
+
+    await handTo(handset, supervisor)
+
+    expect([select(handset, selectTunnel, tunnelA.id), select(handset, selectSite, north.id)]).toEqual([tunnelA, north])
     expect(select(handset, selectTemplates).has(ana.id)).toBe(true)
   })
 })

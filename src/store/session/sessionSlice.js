@@ -44,6 +44,11 @@ export const selectUser = ({ session }) => session.users[session.accountId]
 export const selectAccount = (state) => selectUser(state)?.account
 export const selectWhySessionEnded = (state) => state.session.endedBecause
 
+/** The sites of those who may take the handset over with no signal, apart from the present user's own. */
+export const selectSiteIdsOfOthers = (state) => Object.values(state.session.users)
+  .flatMap(({ account }) => account.siteIds)
+  .filter((siteId) => !selectAccount(state).siteIds.includes(siteId))
+
 /** When the session ends unless the server is reached first, or null with no session. */
 export function selectSessionEndTime (state) {
   const user = selectUser(state)

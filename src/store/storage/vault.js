@@ -24,5 +24,9 @@ export async function openVault (keychain) {
   }
 
   await read()
-  return { secrets: () => secrets ?? EMPTY, retryRead: () => inTurn(read), change: (changesFor) => inTurn(change, changesFor) }
+  return {
+    secrets: () => secrets ?? EMPTY,
+    retryRead: () => inTurn(read),
+    change: (changesFor) => inTurn(change, changesFor)
+  }
 }

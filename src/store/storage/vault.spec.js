@@ -11,11 +11,13 @@ let handset
 
 beforeEach(async () => { handset = await signedInHandset(supervisor) })
 
-const knows = async (employee) => matchFace(await handset.store.dispatch(loadGallery()), faceOf(employee))?.employeeId === employee.id
+const knows = async (employee) =>
+  matchFace(await handset.store.dispatch(loadGallery()), faceOf(employee))?.employeeId === employee.id
 const enrol = (employee) => handset.store.dispatch(enrolFace({ employeeId: employee.id, vector: faceOf(employee) }))
 
 async function withKeychainLocked (work) {
-  const spies = ['read', 'write'].map((call) => jest.spyOn(handset.device.keychain, call).mockRejectedValue(new Error('Locked')))
+  const spies = ['read', 'write'].map((call) =>
+    jest.spyOn(handset.device.keychain, call).mockRejectedValue(new Error('Locked')))
   await work()
   spies.forEach((spy) => spy.mockRestore())
 }

@@ -17,7 +17,8 @@ export const forgetUsers = (accountIds) => (dispatch) => {
 
 export const forgetLapsedUsers = () => async (dispatch, getState) => {
   const { accountId, users } = getState().session
-  const lapsedIds = Object.keys(users).filter((id) => id !== accountId && hasLapsed(users[id], selectCurrentTime(getState())))
+  const now = selectCurrentTime(getState())
+  const lapsedIds = Object.keys(users).filter((id) => id !== accountId && hasLapsed(users[id], now))
   if (lapsedIds.length > 0) await dispatch(forgetUsers(lapsedIds))
 }
 

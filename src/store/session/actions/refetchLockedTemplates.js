@@ -4,6 +4,7 @@ import { cursorMoved } from '../../sync/syncSlice'
 
 /** A session that goes on without a new pack may hold templates sealed with a key that the keychain failed to keep. */
 export const refetchLockedTemplates = () => async (dispatch, getState, extra) => {
-  const sample = selectRecords(getState(), 'face-templates').find(({ receivedAt, sealedVector }) => receivedAt && sealedVector)
+  const templates = selectRecords(getState(), 'face-templates')
+  const sample = templates.find(({ receivedAt, sealedVector }) => receivedAt && sealedVector)
   if (sample && !await openVector(extra, sample.sealedVector)) dispatch(cursorMoved(null))
 }

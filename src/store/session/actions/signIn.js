@@ -3,9 +3,10 @@ import { clocksCrews, MINUTE } from '@adit/rules'
 import { Failure } from '../../../tools/Failure'
 import { randomBase64 } from '../../../tools/random'
 import { sealChanges } from '../../faces/sealing'
+import { dropRecordsNotSent } from '../../sync/actions/dropRecordsNotSent'
 import { requeueFailedPosts } from '../../sync/actions/mendQueue'
 import { noteContact } from '../../sync/actions/noteContact'
-import { dropRecordsNotSent, takeChanges } from '../../sync/actions/takeChanges'
+import { takeChanges } from '../../sync/actions/takeChanges'
 import { askHealth, callServer, isRefusal } from '../../sync/callServer'
 import { cursorMoved, selectServerUrl } from '../../sync/syncSlice'
 import { makePasswordCheck } from '../passwordCheck'
@@ -37,14 +38,16 @@ const startSession = (signedIn, { employeeNumber, password }) => async (dispatch
   }))
 
   const pack = packByRoute(signedIn)
-  const changes = await sealChanges(extra, Object.keys(pack).flatMap((route) => pack[route].map((record) => ({ route, record }))))
-  dispatch(takeChanges(changes))
+  const routes = Object.keys(pack)
+  const changes = await sealChanges(extra, routes.flatMap((route) => pack[route].map((record) => ({ route, record }))))
   const sentIds = new Set(changes.map(({ record }) => record.id))
-  dispatch(dropRecordsNotSent({ routes: Object.keys(pack), sentIds }, serverTime))
-  dispatch(cursorMoved(cursor))
 
   dispatch(userRemembered({ account, number: employeeNumber, signedInAt: serverTime, expiresAt }))
   dispatch(sessionStarted(account.id))
+  dispatch(takeChanges(changes))
+  dispatch(dropRecordsNotSent({ routes, sentIds }, serverTime))
+  dispatch(cursorMoved(cursor))
+
   // A post may have been refused only because its maker was not known to have used this handset.
   dispatch(requeueFailedPosts())
   await disk.tryFlush()

@@ -8,7 +8,8 @@ import { refetchLockedTemplates } from './refetchLockedTemplates'
 /** The remembered user with this number, if any, and whether the password is the one that they last used here. */
 export const recogniseUser = ({ employeeNumber, password }) => async (dispatch, getState, { device, vault }) => {
   await vault.retryRead()
-  const user = Object.values(getState().session.users).find(({ number }) => number.toLowerCase() === employeeNumber.toLowerCase())
+  const user = Object.values(getState().session.users)
+    .find(({ number }) => number.toLowerCase() === employeeNumber.toLowerCase())
   const secrets = vault.secrets().users[user?.account.id]
   if (!secrets) return {}
 

@@ -18,10 +18,12 @@ export const retryNow = () => (dispatch) => {
 
 /** Only a refused post may be thrown away, and none about someone who is still on a roll. */
 export const selectMayDiscard = (state, { route, record, state: postState }) =>
-  postState === 'failed' && !(MOVEMENT_ROUTES.includes(route) && selectStanding(state, record.tunnelId, personIdOf(record)).list)
+  postState === 'failed' &&
+  !(MOVEMENT_ROUTES.includes(route) && selectStanding(state, record.tunnelId, personIdOf(record)).list)
 
 export const discardPost = ({ sequence }) => (dispatch, getState, { disk }) => disk.inTurn(() => {
   const state = getState()
-  dispatch(postsDiscarded(selectPosts(state, 'failed').filter((post) => post.sequence === sequence && selectMayDiscard(state, post))))
+  const isToGo = (post) => post.sequence === sequence && selectMayDiscard(state, post)
+  dispatch(postsDiscarded(selectPosts(state, 'failed').filter(isToGo)))
   return disk.flush()
 })

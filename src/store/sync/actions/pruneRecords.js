@@ -1,10 +1,11 @@
 import {
-  clocksCrews, finishedTrips, HANDED_OVER, HANDSET_KEEPS_MS, HOUR, personIdOf, rollEndTime, timeOfRecord
+  finishedTrips, HANDED_OVER, HANDSET_KEEPS_MS, HOUR, mayClockAt, personIdOf, rollEndTime, timeOfRecord
 } from '@adit/rules'
 
 import { postsDiscarded, recordsDropped, selectItems, selectPosts, selectQueue, selectRecords } from '../../records'
 import { ROLL_ROUTES } from '../../records/shards'
 import { selectStanding } from '../../roll/standings'
+import { selectEmployee } from '../../roster'
 import { recordsPruned } from '../../runtime'
 import { selectLastSyncAt } from '../syncSlice'
 
@@ -37,9 +38,11 @@ const endedCallOuts = (state, before) => itemsWhere(state, 'call-outs', (callOut
 const answeredAlarms = (state, before) => itemsWhere(state, 'alarms', (alarm) => Date.parse(alarm.acknowledgedAt) < before)
 
 function unusedTemplates (state) {
-  const hasUse = Object.values(state.session.users).some((user) => clocksCrews(user.account))
+  const users = Object.values(state.session.users)
+  const hasUse = ({ employeeId }) =>
+    users.some(({ account }) => mayClockAt(account, selectEmployee(state, employeeId)?.homeSiteId))
   const mayBeSentAgain = (template) => Boolean(template.syncState)
-  return itemsWhere(state, 'face-templates', (template) => template.retiredAt || !(hasUse || mayBeSentAgain(template)))
+  return itemsWhere(state, 'face-templates', (each) => each.retiredAt || !(hasUse(each) || mayBeSentAgain(each)))
 }
 
 // In this order, because each may free what the next one looks at.

@@ -3,8 +3,9 @@ import { selectQueueCounts } from '../../records'
 import { serverHeard, syncRequested } from '../../runtime'
 import { caughtUp, cursorMoved, selectNewUnreadableCount } from '../syncSlice'
 import { callAsUser } from './callAsUser'
+import { dropRecordsNotSent } from './dropRecordsNotSent'
 import { noteContact } from './noteContact'
-import { dropRecordsNotSent, takeChanges } from './takeChanges'
+import { takeChanges } from './takeChanges'
 
 function feedPath (state, cursor) {
   const { pending, failed, entries } = selectQueueCounts(state)

@@ -200,7 +200,8 @@ describe('after a restore', () => {
     await clockIn(handset, ana)
     const callOut = await receiveCallOut()
     await handset.store.dispatch(markOut({ callOutId: callOut.id, person: { employeeId: ana.id }, method: 'manual' }))
-    const results = [{ status: 201, body: queueOf(handset)[0].record }, { status: 422, body: { code: 'unknown', message: 'No.' } }]
+    const [{ record: punch }] = queueOf(handset)
+    const results = [{ status: 201, body: punch }, { status: 422, body: { code: 'unknown', message: 'No.' } }]
     intercept('/batch', () => HttpResponse.json({ results }))
     feedAnswers(page({ changes: [{ route: 'call-outs', record: callOut }] }))
 

@@ -41,5 +41,6 @@ export const sendPosts = (items) => async (dispatch) => {
   if (refusesItem(answer)) return dispatch(sendOneByOne(items))
 
   const results = isSuccess(answer) && answer.body?.results?.length === items.length ? answer.body.results : []
-  return items.map(({ record }, index) => results[index] ? verdictOn(record, results[index]) : { setback: reasonToWait(answer) })
+  return items.map(({ record }, index) =>
+    results[index] ? verdictOn(record, results[index]) : { setback: reasonToWait(answer) })
 }

@@ -1,4 +1,5 @@
 import { selectQueueCounts } from '../../records'
+import { refileLateEndings } from '../../roll/actions/refileLateEndings'
 import { uploadSetBack } from '../../runtime'
 import { forgetLapsedUsers } from '../../session/actions/endSession'
 import { selectAccount } from '../../session/sessionSlice'
@@ -38,6 +39,8 @@ export const syncOnce = () => (dispatch, getState, { syncInTurn }) => syncInTurn
   if (isUploadDue && !await dispatch(tryUpload())) return false
 
   if (!selectAccount(getState()) || !await dispatch(pullChanges())) return false
+  // With a full disk this waits for a later round, and the refused post stays in the queue.
+  await dispatch(refileLateEndings()).catch((error) => { if (error.kind !== 'notSaved') throw error })
   // Only now is the time sure enough to throw anything away by.
   await dispatch(forgetLapsedUsers())
   dispatch(pruneRecords())

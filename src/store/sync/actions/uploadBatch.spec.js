@@ -26,9 +26,13 @@ const answering = (status, body = { code: 'no', message: 'No.' }) => () => HttpR
 const statesInQueue = () => queueOf(handset).map(({ state }) => state)
 const uploadPaths = () => server.requests.filter((path) => ['/punches', '/batch'].includes(path))
 
-describe.each([['one item', '/punches', [ana]], ['a batch', '/batch', [ana, ben]]])('the answer to %s', (_, path, employees) => {
+describe.each([
+  ['one item', '/punches', [ana]],
+  ['a batch', '/batch', [ana, ben]]
+])('the answer to %s', (_, path, employees) => {
   const all = (state) => employees.map(() => state)
-  const cutShort = () => new HttpResponse(new ReadableStream({ pull: (stream) => stream.error(new TypeError('terminated')) }))
+  const cutShort = () =>
+    new HttpResponse(new ReadableStream({ pull: (stream) => stream.error(new TypeError('terminated')) }))
 
   beforeEach(() => clockAllIn(employees))
 
@@ -172,7 +176,8 @@ describe('a backlog', () => {
 
   it('goes in smaller batches over a link that never carries a large one', async () => {
     await seeGoingIn(handset, ana, 500)
-    intercept('/batch', async ({ request }) => (await request.clone().text()).length > 30_000 ? HttpResponse.error() : undefined)
+    intercept('/batch', async ({ request }) =>
+      (await request.clone().text()).length > 30_000 ? HttpResponse.error() : undefined)
 
     for (let round = 0; round < 3; round++) {
       await sync(handset)
