@@ -16,6 +16,15 @@ types.setTypeParser(INT8, Number)
 // SQLSTATEs that pass by themselves: a lost connection, a deadlock, a server that is full, starting or stopping.
 const PASSING_STATES = /^(08|3D|40|53|55|57)/
 
+// A machine that loses power closes no connection, and the other end would wait for hours to find that out.
+const TIMEOUTS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // The transaction may hold a tunnel's lock, without which no other process can store a call-out or raise an alarm.
+  idle_in_transaction_session_timeout: 30_000
+}
+
 export class DatabaseUnavailable extends Error {}
 
 function explain (error) {
@@ -46,7 +55,7 @@ const ignoreLostConnection = () => {}
  * `transaction` hands its callback the same three functions, on one connection.
  */
 export function openDatabase (url) {
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000, keepAlive: true })
+  const pool = new pg.Pool({ connectionString: url, types, ...TIMEOUTS })
   pool.on('error', ignoreLostConnection)
   pool.on('connect', (client) => client.on('error', ignoreLostConnection))
 
