@@ -3,8 +3,9 @@ import { malformed } from '../http/Refusal.js'
 import { BadRows, importRoster, lineOnCrew, lineOnEmployee, previewRoster, totalsOf } from '../imports/index.js'
 import { DRY_RUN, print, printNotes, readNamedFile, section } from './terminal.js'
 
-function nameEachBadRow (error) {
+function nameEachBadRow (error, isDryRun) {
   if (!(error instanceof BadRows)) throw error
+  if (isDryRun) print(section('Read', error.people.map(lineOnEmployee)))
   const rows = error.problems.map(({ place, message }) => `${place}: ${message}`)
   printNotes(error.notes)
   throw malformed([error.message, ...rows].join('\n  '))
@@ -17,7 +18,8 @@ function outcomeOf (plan, isDryRun) {
 
 async function run (db, [path], { 'dry-run': isDryRun }) {
   const file = await readNamedFile(path)
-  const plan = await (isDryRun ? previewRoster(db, file.bytes) : importRoster(db, file)).catch(nameEachBadRow)
+  const plan = await (isDryRun ? previewRoster(db, file.bytes) : importRoster(db, file))
+    .catch((error) => nameEachBadRow(error, isDryRun))
 
   print(
     section('Unchanged', isDryRun ? plan.unchanged.map(lineOnEmployee) : []),
@@ -31,4 +33,9 @@ async function run (db, [path], { 'dry-run': isDryRun }) {
   printNotes(plan.notes)
 }
 
-export const IMPORT_ROSTER = { name: 'import-roster', operands: ['FILE'], options: { 'dry-run': { type: 'boolean' } }, run }
+export const IMPORT_ROSTER = {
+  name: 'import-roster',
+  operands: ['FILE'],
+  options: { 'dry-run': { type: 'boolean' } },
+  run
+}

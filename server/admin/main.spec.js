@@ -72,7 +72,8 @@ describe('the admin command', () => {
     const files = rosterOf('B1,Ola Berg,North', `${number},Ana Ruvo,North`)
     const { output } = await admin(['import-roster', '--dry-run', 'staff.csv'], { files })
 
-    expect(output).toContain(`Unchanged:\n  ${number} Ana Ruvo (North; Drillers)\n\nTo add:\n  B1 Ola Berg (North; no crew)`)
+    expect(output)
+      .toContain(`Unchanged:\n  ${number} Ana Ruvo (North; Drillers)\n\nTo add:\n  B1 Ola Berg (North; no crew)`)
     expect(await employee('B1')).toBeUndefined()
   })
 
@@ -117,4 +118,32 @@ describe('the admin command', () => {
       expect(errors).not.toContain('    at ')
     })
   }
+})
+
+describe('a dry run before there is any site', () => {
+  let database
+  before(async () => { database = await createTestDatabase() })
+  after(() => database.drop())
+
+  const dryRun = (args, files) => runAdmin(database.url, [...args, '--dry-run'], { files })
+
+  it('prints the people that it read, and says once that a site is needed', async () => {
+    const files = rosterOf('00417,Inés Muñoz,East', '417,Tom Reid,East')
+
+    expect(await dryRun(['import-roster', 'staff.csv'], files)).toMatchObject({
+      status: 1,
+      output: 'Read:\n  00417 Inés Muñoz (East; no crew)\n  417 Tom Reid (East; no crew)\n\n',
+      errors: 'Nothing was imported. There is no site yet. Add each site in the console, and try again.\n'
+    })
+  })
+
+  it('prints the geofence that it read, and says that its site is needed', async () => {
+    const files = { 'lease.kml': kmlOf({ Lease: kmlPolygon(SQUARE) }) }
+
+    expect(await dryRun(['import-geofence', 'East', 'lease.kml'], files)).toMatchObject({
+      status: 1,
+      output: expect.stringContaining('Area: 110.9 ha'),
+      errors: 'There is no site named "East". Add it in the console first.\n'
+    })
+  })
 })

@@ -124,6 +124,7 @@ thead tr { border-bottom: 1px solid var(--line) }
 tbody th { font-weight: 500; overflow-wrap: anywhere }
 tbody tr + tr { border-top: 1px solid var(--raised) }
 .number, .row-actions { text-align: right; white-space: nowrap }
+.number + :where(:not(.number)) { padding-left: 32px }
 .row-actions > * + * { margin-left: 16px }
 .pager { display: flex; align-items: center; gap: 8px; padding: 10px var(--inset); border-top: 1px solid var(--line); color: var(--quiet); font-size: .875rem }
 .pager span { margin-right: auto }
@@ -154,6 +155,7 @@ tbody tr + tr { border-top: 1px solid var(--raised) }
 
 @media screen and (width < 640px) {
   .page-head .actions, .page-head .button, .form .button, .filters .button { flex-grow: 1 }
+  .figures { grid-template-columns: repeat(auto-fit, minmax(110px, 1fr)) }
   .stacked thead { display: none }
   .stacked, .stacked :is(tbody, tr, th, td) { display: block }
   .stacked tr { padding: 12px var(--inset) }

@@ -99,7 +99,8 @@ describe('the console\'s protection', () => {
   })
 
   it('names the limit when a file is too large', async () => {
-    const page = await server.browser.upload('/console/leave-types', { file: new File([Buffer.alloc(512 * 1024 + 1)], 'big.csv') })
+    const file = new File([Buffer.alloc(512 * 1024 + 1)], 'big.csv')
+    const page = await server.browser.upload('/console/leave-types', { file })
 
     expect([page.status, page.text]).toEqual([413, expect.stringContaining('limit of 512 KB')])
   })

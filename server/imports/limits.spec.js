@@ -25,7 +25,8 @@ const PAST_A_LIMIT = {
   'a CSV file with too many rows': [ROSTER, () => fileOf(HEADER, filling('1,a,b,c\n', 9)), 'limit of 30,000 rows'],
   'a CSV row of millions of cells': [ROSTER, () => fileOf(HEADER, filling('a,', 9)), 'limit of 100 columns'],
   'sheets that have too many rows between them':
-    [ROSTER, () => workbookOf(...times(2, () => ({ xml: '<row><c><v>1</v></c></row>'.repeat(15_001) }))), 'limit of 30,000 rows'],
+    [ROSTER, () => workbookOf(...times(2, () => ({ xml: '<row><c><v>1</v></c></row>'.repeat(15_001) }))),
+      'limit of 30,000 rows'],
   'a sheet with a value in its last cell':
     [ROSTER, () => workbookOf({ xml: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }), 'limit of 100 columns'],
   'too many sheets': [ROSTER, () => workbookOf(...times(101, () => ({ rows: [] }))), 'limit of 100 sheets'],
@@ -39,7 +40,8 @@ const PAST_A_LIMIT = {
   'a KMZ that lies about how far': [FENCE, () => understated(bloatedKmz()), 'unpacks to more than the limit of 2 MB'],
   'deeply nested KML': [FENCE, () => fileOf(filling('<Folder>', 2)), 'limit of 32 levels'],
   'deeply nested GeoJSON':
-    [FENCE, () => fileOf('{"type":"GeometryCollection","geometries":['.repeat(40_000), ']}'.repeat(40_000)), 'limit of 32 levels'],
+    [FENCE, () => fileOf('{"type":"GeometryCollection","geometries":['.repeat(40_000), ']}'.repeat(40_000)),
+      'limit of 32 levels'],
   'too many outlines': [FENCE, () => kmlOf(times(101, () => kmlPolygon(SQUARE))), 'limit of 100 outlines'],
   'a KMZ of thousands of files':
     [FENCE, () => zipOf(Object.fromEntries(times(5000, (index) => [`${index}.kml`, '<kml/>']))), 'limit of 100 outlines'],
@@ -79,7 +81,8 @@ describe('under a memory cap of 512 MB, an import', () => {
 
   for (const [what, [command, makeFile, message]] of Object.entries(PAST_A_LIMIT)) {
     it(`refuses ${what}, and says why`, async () => {
-      expect(await run(shared.url, command, makeFile)).toMatchObject({ status: 1, errors: expect.stringContaining(message) })
+      expect(await run(shared.url, command, makeFile))
+        .toMatchObject({ status: 1, errors: expect.stringContaining(message) })
     })
   }
 

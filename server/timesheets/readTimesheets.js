@@ -28,7 +28,7 @@ const isApprovedLeaveIn = ({ from, to }) =>
 
 export const readPeople = (db, condition) => db.rows(sql`
   select id, number, full_name, home_site_id, is_contractor, (select name from crews where id = crew_id) as crew_name
-  from employees where ${condition} order by full_name, number`)
+  from employees where ${condition} order by lower(unaccent(full_name)), number`)
 
 /** The site's own people, and anyone from elsewhere who was clocked there. */
 function readPeopleAt (db, { site, crew, period }) {
@@ -38,7 +38,8 @@ function readPeopleAt (db, { site, crew, period }) {
   return readPeople(db, sql`
     id in (
       select id from employees where home_site_id = ${site.id}
-        and (active or exists (select from leave_requests where employee_id = employees.id and ${isApprovedLeaveIn(period)}))
+        and (active or exists (
+          select from leave_requests where employee_id = employees.id and ${isApprovedLeaveIn(period)}))
       union ${join(clocked, ' union ')})
     ${crew ? sql`and crew_id = ${crew.id}` : empty}`)
 }
@@ -51,8 +52,8 @@ export async function readTimesheets (db, { site, period }, people) {
   const atHome = people.filter((person) => person.homeSiteId === site.id).map(({ id }) => id)
 
   const records = await byEmployee(db.rows(sql`
-    select id, employee_id, tunnel_id, direction, ${TIME}, sequence, time_in_doubt, nullif(flags, '{}') as flags, geo_status,
-      ${PUNCH_ORIGIN}
+    select id, employee_id, tunnel_id, direction, ${TIME}, sequence, time_in_doubt,
+      nullif(flags, '{}') as flags, geo_status, ${PUNCH_ORIGIN}
     from punches where ${isNeeded}
     union all
     select id, employee_id, tunnel_id, direction, ${TIME}, sequence, time_in_doubt, flags, null, 'sighting', null

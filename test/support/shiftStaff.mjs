@@ -6,7 +6,8 @@ import { store } from './apiRecords.mjs'
 import { AT_THE_PORTAL } from './smallMine.mjs'
 import { newHandset } from './testServer.mjs'
 
-const SIGNATURE = '<svg xmlns="http://www.w3.org/2000/svg" width="90" height="40"><path d="M0 0L90 40" stroke="black"/></svg>'
+const SIGNATURE =
+  '<svg xmlns="http://www.w3.org/2000/svg" width="90" height="40"><path d="M0 0L90 40" stroke="black"/></svg>'
 
 export const NO_FIX = { lat: null, lng: null, accuracyM: null }
 
@@ -53,7 +54,9 @@ export async function signInStaff ({ mine, signIn }) {
       superintendent.upload('call-outs', { ...callOut, state: 'cleared', clearedAt, silentHandsets }),
 
     fileLeave: (employee, startDate, endDate) =>
-      supervisor.upload('leave-requests', { employeeId: employee.id, type: 'Annual', startDate, endDate, status: 'pending' }),
+      supervisor.upload('leave-requests', {
+        employeeId: employee.id, type: 'Annual', startDate, endDate, status: 'pending'
+      }),
 
     signInVisitor: (name, inAt, particulars) => gate.upload('visits', {
       siteId: mine.north.id,

@@ -26,7 +26,8 @@ describe('administrators', () => {
   })
 
   it('refuses a short password', async () => {
-    await expect(createAdministrator(server.db, { number: '7', name: 'Kim', password: 'short' })).rejects.toThrow('10 to 200')
+    await expect(createAdministrator(server.db, { number: '7', name: 'Kim', password: 'short' }))
+      .rejects.toThrow('10 to 200')
   })
 
   it('keeps a superintendent out of the console', async () => {

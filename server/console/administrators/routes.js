@@ -13,9 +13,6 @@ async function load (db, request) {
   return { colleague, back }
 }
 
-const saveAs = ({ disabled }) => async (tx, values, { colleague }) =>
-  ({ summary: await setDisabled(tx, colleague.number, disabled), next: back.href })
-
 export async function administratorRoutes (app, { db }) {
   app.get('/administrators', async (request, reply) => {
     const administrators = await db.rows(sql`
@@ -27,6 +24,12 @@ export async function administratorRoutes (app, { db }) {
     return reply.viewAsync('administrators/administrators', { administrators })
   })
 
-  formPage(app, db, '/administrators/:id/disable', { view: 'administrators/disable', load, save: saveAs({ disabled: true }) })
-  formPage(app, db, '/administrators/:id/enable', { view: 'administrators/enable', load, save: saveAs({ disabled: false }) })
+  for (const deed of ['disable', 'enable']) {
+    formPage(app, db, `/administrators/:id/${deed}`, {
+      view: `administrators/${deed}`,
+      load,
+      save: async (tx, values, { colleague }) =>
+        ({ summary: await setDisabled(tx, colleague.number, deed === 'disable'), next: back.href })
+    })
+  }
 }

@@ -50,7 +50,8 @@ describe('signing in to the console', () => {
   })
 
   it('does not send a typed password back', async () => {
-    expect((await newBrowser().signIn({ number: 'nobody', password: 'my-typed-secret' })).html).not.toContain('my-typed-secret')
+    expect((await newBrowser().signIn({ number: 'nobody', password: 'my-typed-secret' })).html)
+      .not.toContain('my-typed-secret')
   })
 
   it('stops after ten wrong passwords, however many addresses they came from', async () => {
@@ -78,7 +79,8 @@ describe('signing in to the console', () => {
   it('stores only a hash of the session\'s token', async () => {
     const { administrator, browser } = await server.signInAnother()
 
-    expect(await server.db.rows(sql`select token_hash from administrator_sessions where administrator_id = ${administrator.id}`))
+    expect(await server.db.rows(sql`
+      select token_hash from administrator_sessions where administrator_id = ${administrator.id}`))
       .toEqual([{ tokenHash: hashToken(browser.cookies.get('adit_session').value) }])
   })
 

@@ -9,7 +9,8 @@ import { howMarkedOut, inWords, readAccountNames } from './rollRows.js'
 
 async function readEnteredWhileClosed (db, callOut) {
   if (callOut.state !== 'cleared') return []
-  const items = await readMovements(db, { tunnelId: callOut.tunnelId, since: callOut.clearedAt, until: rollEndTime(callOut) })
+  const { tunnelId, clearedAt } = callOut
+  const items = await readMovements(db, { tunnelId, since: clearedAt, until: rollEndTime(callOut) })
   return inWords(db, await withNames(db, enteredWhileClosed(callOut, items)))
 }
 

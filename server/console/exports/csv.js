@@ -24,7 +24,9 @@ export function asText (name) {
 
 /** Streams `batches`, an async iterator of lists of things. `columns` is { heading: (thing) => cell }. */
 export async function sendCsv (reply, { filename, separator, columns, batches }) {
-  const options = { ...SEPARATORS[separator], record_delimiter: 'windows', escape_formulas: true, quoted_match: /[;\t\r\n]/ }
+  const options = {
+    ...SEPARATORS[separator], record_delimiter: 'windows', escape_formulas: true, quoted_match: /[;\t\r\n]/
+  }
   const cellReaders = Object.values(columns)
   const linesOf = (things) => stringify(things.map((thing) => cellReaders.map((cellOf) => cellOf(thing))), options)
 
@@ -36,7 +38,8 @@ export async function sendCsv (reply, { filename, separator, columns, batches })
     try {
       for await (const batch of batches) yield linesOf(batch)
     } catch (error) {
-      // Throwing breaks the connection, which a browser shows as a failed download. A proxy can hide that, so the file says it too.
+      // Throwing breaks the connection, which a browser shows as a failed download.
+      // A proxy can hide that, so the file says it too.
       await new Promise((resolve) => reply.raw.write(stringify([FAILURE_ROW], options), resolve))
       throw error
     }

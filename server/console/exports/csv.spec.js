@@ -10,7 +10,8 @@ async function startDownload (t, batches) {
   const app = Fastify({ forceCloseConnections: true })
   t.after(() => app.close())
   const columns = { Name: (name) => name }
-  app.get('/', (request, reply) => sendCsv(reply, { filename: 'names.csv', separator: 'comma', columns, batches: batches() }))
+  app.get('/', (request, reply) =>
+    sendCsv(reply, { filename: 'names.csv', separator: 'comma', columns, batches: batches() }))
 
   const [response] = await once(get(await app.listen({ host: '127.0.0.1', port: 0 })), 'response')
   return response

@@ -24,7 +24,12 @@ describe('exports', () => {
     await workNight(server.mine.ines, '2025-03-09', '2025-03-10')
 
     expect(await rowsOf('timesheets', '2025-03-09')).toMatchObject([{
-      'Full name': 'Inés Muñoz', Entry: 'Shift', In: '2025-03-09 21:50', Out: '2025-03-10 06:10', Minutes: '500', Hours: '8.33'
+      'Full name': 'Inés Muñoz',
+      Entry: 'Shift',
+      In: '2025-03-09 21:50',
+      Out: '2025-03-10 06:10',
+      Minutes: '500',
+      Hours: '8.33'
     }])
     expect(await rowsOf('timesheets', '2025-03-10')).toEqual([])
   })

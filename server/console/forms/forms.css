@@ -40,5 +40,7 @@ textarea { display: block; min-height: 96px; resize: vertical }
 
 .filters { display: flex; flex-wrap: wrap; align-items: end; gap: 12px }
 .filters .field { flex: 1 1 140px }
-.filters .field:has([type=search]) { flex: 2 1 260px }
+.filters .field:has([type=search]) { flex: 4 1 200px }
 .filters .field > label { margin-bottom: 4px; color: var(--quiet); font-size: .875rem; font-weight: 400 }
+.filters:has(.error) { align-items: start }
+.filters:has(.error) .button { margin-top: 24px }

@@ -47,7 +47,9 @@ describe('the console\'s forms', () => {
 
   it('keeps markup in a name as text wherever the name is shown', async () => {
     const added = await addEmployee({ number: 'M1', fullName: MARKUP })
-    const paths = [`${added.path}/edit`, `/console/employees?search=${encodeURIComponent(MARKUP)}`, '/console/faces', '/console/log']
+    const paths = [
+      `${added.path}/edit`, `/console/employees?search=${encodeURIComponent(MARKUP)}`, '/console/faces', '/console/log'
+    ]
 
     for (const { html } of [added, ...await Promise.all(paths.map(browser.get))]) {
       expect(html).toContain('&lt;img src=x')
@@ -96,7 +98,8 @@ describe('the console\'s forms', () => {
   it('never fails on what a list is asked for', async () => {
     const list = fc.constantFrom('employees', 'accounts', 'accounts/new', 'faces', 'handsets', 'log')
 
-    await fc.assert(fc.asyncProperty(list, oddValues(['search', 'site', 'crew', 'show', 'page', 'zone']), async (path, query) => {
+    const oddQuery = oddValues(['search', 'site', 'crew', 'show', 'page', 'zone'])
+    await fc.assert(fc.asyncProperty(list, oddQuery, async (path, query) => {
       expect((await browser.get(`/console/${path}?${stringify(query)}`)).status).toBe(200)
     }), { seed: 5 })
   })

@@ -8,7 +8,8 @@ import { hasWords, SEARCH_BOX } from '../search.js'
 const back = { href: '/console/handsets', label: 'Handsets' }
 
 const selectHandsets = (condition) => sql`
-  select handsets.id, handsets.name, last_account_id, last_heard_at, pending, queued, revoked_at, full_name, number, time_zone
+  select handsets.id, handsets.name, last_account_id, last_heard_at, pending, queued, revoked_at,
+    full_name, number, time_zone
   from handsets
   join accounts on accounts.id = last_account_id
   join employees on employees.id = employee_id
@@ -16,7 +17,8 @@ const selectHandsets = (condition) => sql`
   where ${condition}
   order by revoked_at is not null, lower(handsets.name), handsets.id`
 
-const load = async (db, { params }) => ({ handset: found(await db.row(selectHandsets(sql`handsets.id = ${params.id}`))), back })
+const load = async (db, { params }) =>
+  ({ handset: found(await db.row(selectHandsets(sql`handsets.id = ${params.id}`))), back })
 
 // Names are not unique, so the log also gets the id.
 const outcome = (verb, handset) => ({

@@ -26,7 +26,8 @@ export function drawFence (corners) {
     return { x: (WIDTH / 2 + east * stretch).toFixed(1), y: (HEIGHT / 2 - north * stretch).toFixed(1) }
   }
 
-  const drawCorner = (corner) => ({ ...spotOf(corner), label: spotOf(corner, LABEL_DISTANCE), figures: placeInFigures(corner) })
+  const drawCorner = (corner) =>
+    ({ ...spotOf(corner), label: spotOf(corner, LABEL_DISTANCE), figures: placeInFigures(corner) })
   const centre = centreOf(corners)
   const barM = roundLengthWithin(LONGEST_SCALE_BAR / scale)
   return {

@@ -8,10 +8,12 @@ import { drawFence } from './drawFence.js'
 const PATH = '/imports/geofence/:siteId'
 
 const UPLOAD_FIELDS = { file: field.optional(field.file), corners: field.optional(field.lines(IMPORT_LIMITS.fenceBytes)) }
-const CARRIED_FIELDS = { content: carriedFile, outline: field.optional(field.text()), axes: field.optional(field.oneOf(AXES)) }
+const CARRIED_FIELDS = {
+  content: carriedFile, outline: field.optional(field.text()), axes: field.optional(field.oneOf(AXES))
+}
 
+// Refused corners stay in the form and a file never does, so a file is the later choice.
 function contentOf ({ file, corners }) {
-  if (file && corners) throw new FieldRefusal('corners', 'Give a file or paste corners, not both.')
   if (!file && !corners) throw new FieldRefusal('file', 'Choose a file, or paste the corners below.')
   return file?.bytes ?? Buffer.from(corners)
 }

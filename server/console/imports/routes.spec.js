@@ -13,7 +13,8 @@ const ROSTER = '/console/imports/roster'
 const HEADER = ['Employee number', 'Full name', 'Site']
 
 const hiddenFieldsOf = ({ html }) =>
-  Object.fromEntries([...html.matchAll(/type="hidden" name="([a-z]+)" value="(.*?)"/g)].map(([, name, value]) => [name, value]))
+  Object.fromEntries([...html.matchAll(/type="hidden" name="([a-z]+)" value="(.*?)"/g)]
+    .map(([, name, value]) => [name, value]))
 
 let server, browser
 
@@ -78,7 +79,8 @@ describe('the roster import\'s pages', () => {
   })
 
   it('refuse a file over the limit', async () => {
-    expect(await upload(Buffer.alloc(11 * 1024 * 1024))).toMatchObject({ status: 413, text: expect.stringContaining('10 MB') })
+    expect(await upload(Buffer.alloc(11 * 1024 * 1024)))
+      .toMatchObject({ status: 413, text: expect.stringContaining('10 MB') })
   })
 
   it('carry 20,000 rows from the preview to the import', async () => {
@@ -117,7 +119,9 @@ describe('the geofence import\'s pages', () => {
     await save(await paste(moved(SQUARE, 0, 0.03)))
 
     expect(await server.lastLogged())
-      .toMatchObject({ administratorId: server.administrator.id, details: expect.arrayContaining(['-26.2100000, 27.4300000']) })
+      .toMatchObject({
+        administratorId: server.administrator.id, details: expect.arrayContaining(['-26.2100000, 27.4300000'])
+      })
   })
 
   it('keep the answers to one question after another', async () => {
@@ -135,6 +139,12 @@ describe('the geofence import\'s pages', () => {
 
     expect(text).toContain('these are not degrees')
     expect(html).toContain('>541000,7102000</textarea>')
+  })
+
+  it('read a file that is chosen while refused corners are still in the form', async () => {
+    const file = new File([kmlOf({ Lease: kmlPolygon(SQUARE) })], 'lease.kml')
+
+    expect((await browser.upload(path(), { file, corners: '541000,7102000' })).text).toContain('Area 110.9 ha')
   })
 
   it('draw north up, with a degree of longitude as short as it is there', () => {

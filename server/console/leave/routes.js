@@ -13,7 +13,8 @@ const STATUSES = { pending: 'Pending', approved: 'Approved', rejected: 'Rejected
 const FILTERS = { ...PERSON_FILTERS, status: field.optional(field.oneOf(Object.keys(STATUSES))) }
 
 const selectLeave = (condition, order = sql`start_date`) => sql`
-  select leave_requests.*, end_date - start_date + 1 as days, full_name, number, crew_id, sites.name as site_name, time_zone,
+  select leave_requests.*, end_date - start_date + 1 as days, full_name, number, crew_id,
+    sites.name as site_name, time_zone,
     (select name from crews where id = crew_id) as crew_name,
     (select name from account_names where id = filed_by) as filed_by_name,
     (select name from account_names where id = withdrawn_by) as withdrawn_by_name,

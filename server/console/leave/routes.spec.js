@@ -78,9 +78,11 @@ describe('deciding leave', () => {
   it('keeps one of two decisions made at once, and tells the other\'s maker which', async () => {
     const leave = await fileFor('Rae Fourie')
 
-    const pages = await Promise.all(['approved', 'rejected'].map((decision) => decide(leave, { decision, reason: 'Because' })))
+    const pages = await Promise.all(
+      ['approved', 'rejected'].map((decision) => decide(leave, { decision, reason: 'Because' })))
 
     expect(pages.map(({ status }) => status).sort()).toEqual([200, 409])
-    expect(pages.find(({ status }) => status === 409).text).toContain(`was ${(await onHandset(leave)).status} in the meantime`)
+    expect(pages.find(({ status }) => status === 409).text)
+      .toContain(`was ${(await onHandset(leave)).status} in the meantime`)
   })
 })

@@ -40,7 +40,10 @@ describe('the log', () => {
     expect(await db.rows(sql`select from sites where tolerance_m = 99`)).toEqual([])
   })
 
-  for (const statement of ["update administrator_log set summary = ''", 'delete from administrator_log', 'truncate administrator_log']) {
+  const REWRITES = [
+    "update administrator_log set summary = ''", 'delete from administrator_log', 'truncate administrator_log'
+  ]
+  for (const statement of REWRITES) {
     it(`refuses "${statement}"`, async () => {
       await expect(db.row(raw(statement))).rejects.toThrow('is not allowed')
     })

@@ -8,7 +8,8 @@ describe('an empty database', () => {
   beforeEach(async () => { ({ browser } = server = await startEmptyConsole()) })
   afterEach(() => server.stop())
 
-  const addSite = () => browser.post('/console/sites/new', { name: 'North', timeZone: 'Africa/Johannesburg', toleranceM: 30 })
+  const addSite = () =>
+    browser.post('/console/sites/new', { name: 'North', timeZone: 'Africa/Johannesburg', toleranceM: 30 })
 
   it('opens every page that the menu and the steps link to', async () => {
     const { html } = await browser.get('/console/setup')

@@ -25,7 +25,9 @@ export async function readSteps (db) {
       href: siteId && `/console/imports/geofence/${siteId}`,
       isDone: mine.hasFence
     },
-    { key: 'tunnel', title: 'Add a tunnel', href: siteId && `/console/sites/${siteId}/tunnels/new`, isDone: mine.hasTunnel },
+    {
+      key: 'tunnel', title: 'Add a tunnel', href: siteId && `/console/sites/${siteId}/tunnels/new`, isDone: mine.hasTunnel
+    },
     { key: 'roster', title: 'Import the roster', href: siteId && '/console/imports/roster', isDone: mine.hasRoster },
     {
       key: 'account',

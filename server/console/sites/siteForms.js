@@ -12,7 +12,9 @@ const LABELS = { name: 'Name', timeZone: 'Time zone', toleranceM: 'Tolerance in 
 
 const SITE_FORM = {
   view: 'sites/siteForm',
-  fields: { name: field.text(), timeZone: field.optional(field.text()), toleranceM: field.wholeNumber(0, WIDEST_TOLERANCE_M) },
+  fields: {
+    name: field.text(), timeZone: field.optional(field.text()), toleranceM: field.wholeNumber(0, WIDEST_TOLERANCE_M)
+  },
   constraints: { sites_name: { name: 'Another site has this name.' } }
 }
 

@@ -11,7 +11,8 @@ describe('sites, tunnels and crews', () => {
   after(() => server.stop())
 
   const addSite = (fields) => browser.post('/console/sites/new', { timeZone: 'America/Lima', toleranceM: 30, ...fields })
-  const giveTunnelB = ({ id }) => browser.post(`/console/tunnels/${mine.tunnelB.id}`, { name: 'Tunnel B', superintendentId: id })
+  const giveTunnelB = ({ id }) =>
+    browser.post(`/console/tunnels/${mine.tunnelB.id}`, { name: 'Tunnel B', superintendentId: id })
 
   it('sends a new site to handsets with its time zone and tolerance', async () => {
     const readFeed = await followFromNow(await server.signIn(mine.accounts.gate))

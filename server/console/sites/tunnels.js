@@ -13,10 +13,12 @@ export async function readTunnels (db, condition = sql`true`) {
       exists (select from call_outs where tunnel_id = tunnels.id and state = 'open' and merged_into is null)
         as has_open_call_out
     from tunnels where ${condition} order by lower(name)`)
-  const accounts = await db.rows(selectAccounts(sql`accounts.id = any(${tunnels.map((tunnel) => tunnel.superintendentId)})`))
+  const accountIds = tunnels.map((tunnel) => tunnel.superintendentId)
+  const accounts = await db.rows(selectAccounts(sql`accounts.id = any(${accountIds})`))
 
   return tunnels.map((tunnel) => {
     const superintendent = accounts.find(({ id }) => id === tunnel.superintendentId)
-    return { ...tunnel, superintendent, canBeCleared: Boolean(superintendent) && couldAnswerFor(superintendent, tunnel.siteId) }
+    const canBeCleared = Boolean(superintendent) && couldAnswerFor(superintendent, tunnel.siteId)
+    return { ...tunnel, superintendent, canBeCleared }
   })
 }

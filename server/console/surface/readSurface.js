@@ -45,6 +45,7 @@ export async function readSurface (db, now) {
   const visits = (await db.rows(selectVisits(sql`out_at is null`, sql`expected_out_at`)))
     .map((visit) => ({ ...visit, isOverstayed: isOverstayed(visit, now) }))
   const handsets = await readHandsets(db)
+  const superintendentIds = tunnels.flatMap(({ running, closedBy }) => [running?.startedBy, closedBy?.clearedBy])
 
   const sites = (await readSites(db)).map((site) => ({
     ...site,
@@ -57,7 +58,7 @@ export async function readSurface (db, now) {
     now,
     sites,
     alarms: await readAlarms(db, sql`acknowledged_at is null`),
-    nameOf: await readAccountNames(db, tunnels.flatMap(({ running, closedBy }) => [running?.startedBy, closedBy?.clearedBy])),
+    nameOf: await readAccountNames(db, superintendentIds),
     totals: {
       underground: countPeople(underground),
       unaccounted: countPeople(underground.filter((row) => row.isUnaccounted)),

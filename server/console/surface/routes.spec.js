@@ -97,6 +97,10 @@ describe('the surface record', () => {
     expect(await frontPage()).toMatch(/Alarm: Tunnel A was cleared with someone recorded inside .* Ana Ruvo .* is closed/)
   })
 
+  it('names the people before an alarm is acknowledged', async () => {
+    expect((await server.browser.get(await clearOverAna())).text).toContain('recorded inside: Ana Ruvo.')
+  })
+
   it('logs who acknowledged an alarm, with the names', async () => {
     await server.browser.post(await clearOverAna())
 

@@ -7,9 +7,9 @@
 .as-at { display: flex; flex-wrap: wrap; gap: 0 24px; color: var(--quiet); font-size: .875rem }
 .as-at strong { color: var(--text) }
 
-.overview { display: grid; grid-template-columns: repeat(auto-fill, minmax(150px, 1fr)); gap: 0 8px; padding: 8px var(--inset); border-top: 1px solid var(--line) }
+.overview { display: grid; grid-template-columns: repeat(auto-fill, minmax(150px, 1fr)); gap: 0 24px; padding: 8px var(--inset); border-top: 1px solid var(--line) }
 .overview a { display: flex; align-items: center; gap: 10px; padding: 6px 0; line-height: 1.25; text-decoration: none; overflow-wrap: anywhere }
-.overview b { flex: none; font: 700 1.75rem var(--condensed) }
+.overview b { flex: none; min-width: 2ch; font: 700 1.75rem var(--condensed) }
 .panel[id] { scroll-margin-top: 72px }
 
 .tunnel-state { position: relative; display: grid; gap: 2px; padding: 12px var(--inset) 12px 44px; border: 1px solid var(--amber); border-radius: var(--corner); background: var(--panel); text-decoration: none }

@@ -1,4 +1,4 @@
-import { HOUR, toInstant } from '@adit/rules'
+import { HOUR, LONGEST_SHIFT_MS, toInstant } from '@adit/rules'
 
 import { sql } from '../../database/index.js'
 import { malformed } from '../../http/Refusal.js'
@@ -14,10 +14,12 @@ import { field, FieldRefusal, formPage, readForm } from '../forms/index.js'
 import { addClocking, readCorrection, ruleOn, takeBack } from './corrections.js'
 import { readScope } from './scope.js'
 
-const PLACE = { direction: field.oneOf(Object.keys(DIRECTIONS)), tunnelId: field.id }
-
-// A link from an exception gives the time of the In or Out that lacks a partner, so that the form starts on the likely day.
-const SUGGESTED = { ...PLACE, partner: field.wholeNumber(0, Date.UTC(3000)) }
+// What a link from an exception fills in. `partner` is the time of the In or Out that lacks one.
+const SUGGESTED = {
+  direction: field.oneOf(Object.keys(DIRECTIONS)),
+  tunnelId: field.id,
+  partner: field.optional(field.wholeNumber(0, Date.UTC(3000)))
+}
 const USUAL_SHIFT_MS = 8 * HOUR
 
 export const readPerson = async (db, { params }) => found((await readPeople(db, sql`id = ${params.employeeId}`))[0])
@@ -37,6 +39,16 @@ function timeMeant ({ day, time, pass }, site) {
   const meant = pass === 'second' ? times.at(-1) : times[0]
   if (meant > Date.now()) throw new FieldRefusal('time', 'This time has not come yet.')
   return meant
+}
+
+// A wrong day, or a.m. for p.m., would otherwise be kept for good and turn one exception into two.
+function checkMakesAShift (direction, time, partner) {
+  const length = direction === 'out' ? time - partner : partner - time
+  if (length > 0 && length < LONGEST_SHIFT_MS) return
+
+  const where = direction === 'out' ? 'after the In' : 'before the Out'
+  const rule = `To make a shift, this must be in the ${LONGEST_SHIFT_MS / HOUR} hours ${where}.`
+  throw new FieldRefusal('time', `${rule} Check the date and the time.`)
 }
 
 export async function correctionPages (app, { db }) {
@@ -67,7 +79,7 @@ export async function correctionPages (app, { db }) {
   correctionPage('/add', {
     view: 'timesheets/add',
     fields: {
-      ...PLACE,
+      ...SUGGESTED,
       day: field.day,
       time: timeOfDay,
       pass: field.optional(field.oneOf(['first', 'second']))
@@ -77,9 +89,12 @@ export async function correctionPages (app, { db }) {
       const likelyTime = partner + (direction === 'in' ? -USUAL_SHIFT_MS : USUAL_SHIFT_MS)
       return { partner, typed: { direction, tunnelId, day: partner && dayAt(likelyTime, site.timeZone) } }
     },
-    async correct (tx, { direction, tunnelId, ...when }, { person, scope }, why) {
+    async correct (tx, { direction, tunnelId, partner, ...when }, { person, scope }, why) {
       if (!scope.tunnelName(tunnelId)) throw new FieldRefusal('tunnelId', `Choose a tunnel of ${scope.site.name}.`)
-      const clocking = { employeeId: person.id, tunnelId, direction, at: toInstant(timeMeant(when, scope.site)) }
+      const time = timeMeant(when, scope.site)
+      if (partner) checkMakesAShift(direction, time, partner)
+
+      const clocking = { employeeId: person.id, tunnelId, direction, at: toInstant(time) }
       await addClocking(tx, clocking, why)
       return { verb: CORRECTIONS.add, clocking }
     }

@@ -23,7 +23,8 @@ describe('correcting a timesheet', () => {
     correct('/add', { direction: 'out', tunnelId: server.mine.tunnelA.id, day: '2025-03-10', time: '14:00', ...fields })
   const addInSydney = (fields) => add({ site: server.mine.south.id, tunnelId: server.mine.tunnelC.id, ...fields })
   const corrections = () => server.db.rows(sql`select * from corrections where employee_id = ${miner.id} order by made_at`)
-  const takeBackFirst = async () => correct(`/corrections/${(await corrections())[0].id}/take-back`, { reason: 'Wrong miner' })
+  const takeBackFirst = async () =>
+    correct(`/corrections/${(await corrections())[0].id}/take-back`, { reason: 'Wrong miner' })
 
   it('adds a missing Out in the site\'s time, with its author and reason', async () => {
     expect((await add()).text)
@@ -37,6 +38,19 @@ describe('correcting a timesheet', () => {
     const form = await server.browser.get(/href="([^"]+)">Add Out/.exec(html)[1].replaceAll('&amp;', '&'))
 
     expect(form.html).toMatch(/name="day"[^>]* value="2025-06-03"/)
+  })
+
+  for (const [when, time] of Object.entries({ before: '02:00', '16 hours after': '22:00' })) {
+    it(`refuses a missing Out that is dated ${when} its In`, async () => {
+      expect((await add({ time, partner: Date.parse(punchIn.at) })).errors.time).toContain('16 hours after the In')
+    })
+  }
+
+  it('takes a missing In on the day before its Out', async () => {
+    const { at } = await staff.punch(miner, 'out', '2025-06-03T06:00+02:00')
+
+    expect((await add({ direction: 'in', day: '2025-06-02', time: '22:00', partner: Date.parse(at) })).text)
+      .toContain('Shift, corrected 22:00 to 06:00')
   })
 
   it('logs the correction', async () => {
@@ -69,7 +83,8 @@ describe('correcting a timesheet', () => {
   it('takes a wrong correction back, and keeps both', async () => {
     await add()
 
-    expect((await takeBackFirst()).text).toMatch(/Shifts 0 .* No Out .* Added Out.* Lamp room book .* Taken back .* Wrong miner/)
+    expect((await takeBackFirst()).text)
+      .toMatch(/Shifts 0 .* No Out .* Added Out.* Lamp room book .* Taken back .* Wrong miner/)
   })
 
   it('lets a punch be corrected again only once its correction is taken back', async () => {

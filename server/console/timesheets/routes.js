@@ -13,10 +13,11 @@ export async function timesheetRoutes (app, { db }) {
 
   const sitePage = (view, readList) => async (request, reply) => {
     const { status, ...filter } = await readFilter(db, request)
-    if (!filter.scope) return reply.code(status).viewAsync('timesheets/site', filter)
+    if (!filter.scope) return reply.code(status).viewAsync('timesheets/siteFrame', filter)
 
     const summary = await readSummary(db, filter.scope)
-    return reply.viewAsync(view, { ...filter, totals: summary.totals, list: await readList(request, summary, filter.scope) })
+    const list = await readList(request, summary, filter.scope)
+    return reply.viewAsync(view, { ...filter, totals: summary.totals, list })
   }
 
   app.get('/timesheets', sitePage('timesheets/hours', (request, { rows }) => {
@@ -32,7 +33,7 @@ export async function timesheetRoutes (app, { db }) {
   app.get('/timesheets/:employeeId', async (request, reply) => {
     const person = await readPerson(db, request)
     const { status, ...filter } = await readFilter(db, request, person.homeSiteId)
-    if (!filter.scope) return reply.code(status).viewAsync('timesheets/site', filter)
+    if (!filter.scope) return reply.code(status).viewAsync('timesheets/personFrame', { ...filter, person })
 
     const [sheet] = await readTimesheets(db, filter.scope, [person])
     const corrections = await readCorrections(db, filter.scope, person)

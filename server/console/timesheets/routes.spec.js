@@ -17,7 +17,8 @@ describe('the timesheet pages', () => {
   beforeEach(() => emptyRecords(server.db))
 
   const open = (path, query) =>
-    server.browser.get(`/console/timesheets${path}?${new URLSearchParams({ from: '2025-03-01', to: '2025-03-31', ...query })}`)
+    server.browser.get(
+      `/console/timesheets${path}?${new URLSearchParams({ from: '2025-03-01', to: '2025-03-31', ...query })}`)
   const hours = async (query) => (await open('', query)).text
   const exceptions = async (query) => (await open('/exceptions', query)).text
 
@@ -84,7 +85,8 @@ describe('the timesheet pages', () => {
     await staff.punch(mine.ben, 'in', at('06:00'), NO_FIX)
     await staff.see(mine.ines, 'in', at('06:00'))
 
-    expect(await exceptions()).toMatch(/Ana Ruvo .* Rejected by the geofence .* Ben Okoro .* No fix .* Inés Muñoz .* Sighting only/)
+    expect(await exceptions())
+      .toMatch(/Ana Ruvo .* Rejected by the geofence .* Ben Okoro .* No fix .* Inés Muñoz .* Sighting only/)
   })
 
   it('lists every flag that the server put on a punch', async (test) => {
@@ -116,16 +118,28 @@ describe('the timesheet pages', () => {
       .toMatch(/Shift 06:00 to 14:00 Tunnel A 8 h 00 min .* Starts a shift .* 06:01 .* Repeat .* Ends a shift/)
   })
 
-  it('says what is wrong with a filter, and shows no figures for it', async () => {
-    const filters = [{ to: '2025-02-01' }, { to: '2027-03-01' }, { site: mine.south.id, crew: mine.drillers.id }]
+  it('orders names whatever their accents and letter case', async () => {
+    for (const name of ['Zola Dube', 'Élise Roux', 'de Wet Nel']) await mine.addEmployee(name, { site: mine.south })
 
-    const pages = await Promise.all(filters.map((query) => open('', query)))
+    expect(await hours({ site: mine.south.id })).toMatch(/de Wet Nel .* Élise Roux .* Zola Dube/)
+  })
 
-    expect(pages.map(({ errors }) => errors)).toEqual([
-      { to: 'The period must not end before it starts.' },
-      { to: 'Choose a period of at most 366 days.' },
-      { crew: 'Choose a crew of this site.' }
-    ])
-    expect(pages.filter(({ text }) => text.includes('Shifts'))).toEqual([])
+  const BAD_FILTERS = {
+    'a period that runs backwards': [() => ({ to: '2025-02-01' }), { to: 'The period must not end before it starts.' }],
+    'a period that is too long': [() => ({ to: '2027-03-01' }), { to: 'Choose a period of at most 366 days.' }],
+    'a crew of another site':
+      [() => ({ site: mine.south.id, crew: mine.drillers.id }), { crew: 'Choose a crew of this site.' }]
+  }
+  for (const [what, [query, errors]] of Object.entries(BAD_FILTERS)) {
+    it(`shows an error and no figures for ${what}`, async () => {
+      const page = await open('', query())
+
+      expect(page.errors).toEqual(errors)
+      expect(page.text).not.toContain('Shifts')
+    })
+  }
+
+  it('still names the person when their period is refused', async () => {
+    expect((await open(`/${mine.ana.id}`, { to: '2025-02-01' })).text).toMatch(/Ana Ruvo .* must not end before/)
   })
 })

@@ -17,7 +17,8 @@ export const circleOf = (count) => Array.from({ length: count }, (_, index) => {
   return { lat: -26.2 + Math.sin(angle) / 100, lng: 27.4 + Math.cos(angle) / 100 }
 })
 
-const coordinates = (corners) => `<coordinates>${corners.map(({ lat, lng }) => `${lng},${lat},1520`).join('\n')}</coordinates>`
+const coordinates = (corners) =>
+  `<coordinates>${corners.map(({ lat, lng }) => `${lng},${lat},1520`).join('\n')}</coordinates>`
 const boundary = (tag, corners) => `<${tag}><LinearRing>${coordinates(closed(corners))}</LinearRing></${tag}>`
 
 export const kmlPoint = (corner) => `<Point>${coordinates([corner])}</Point>`

@@ -49,15 +49,19 @@ export function workbookOf (...sheets) {
   return zipOf({
     ...Object.fromEntries(sheets.map((sheet, index) => [`xl/worksheets/sheet${index}.xml`, sheetOf(sheet)])),
     'xl/workbook.xml': `<workbook xmlns:r="${RELATION}"><sheets>
-      ${each(sheets, ({ name = 'Roster', state = 'visible' }, index) => `<sheet name="${name}" state="${state}" r:id="s${index}"/>`)}
+      ${each(sheets, ({ name = 'Roster', state = 'visible' }, index) =>
+        `<sheet name="${name}" state="${state}" r:id="s${index}"/>`)}
       </sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>
-      ${each(sheets, (_, index) => `<Relationship Id="s${index}" Type="${RELATION}/worksheet" Target="worksheets/sheet${index}.xml"/>`)}
+      ${each(sheets, (_, index) =>
+        `<Relationship Id="s${index}" Type="${RELATION}/worksheet" Target="worksheets/sheet${index}.xml"/>`)}
       <Relationship Id="texts" Type="${RELATION}/sharedStrings" Target="sharedStrings.xml"/>
       <Relationship Id="styles" Type="${RELATION}/styles" Target="/xl/styles.xml"/></Relationships>`,
     'xl/sharedStrings.xml': `<sst>${each(texts, (text) => `<si><t>${escaped(text)}</t></si>`)}</sst>`,
     'xl/styles.xml': `<styleSheet>
-      <numFmts>${each(formats, (code, index) => `<numFmt numFmtId="${FIRST_CUSTOM_FORMAT + index}" formatCode="${escaped(code)}"/>`)}</numFmts>
-      <cellXfs><xf numFmtId="0"/>${each(formats, (_, index) => `<xf numFmtId="${FIRST_CUSTOM_FORMAT + index}"/>`)}</cellXfs></styleSheet>`
+      <numFmts>${each(formats, (code, index) =>
+        `<numFmt numFmtId="${FIRST_CUSTOM_FORMAT + index}" formatCode="${escaped(code)}"/>`)}</numFmts>
+      <cellXfs><xf numFmtId="0"/>${each(formats, (_, index) =>
+        `<xf numFmtId="${FIRST_CUSTOM_FORMAT + index}"/>`)}</cellXfs></styleSheet>`
   })
 }

@@ -28,7 +28,8 @@ export function checkOutline (corners) {
   const { widthM, heightM } = boxAround(corners)
   const acrossM = Math.max(widthM, heightM)
   if (acrossM > IMPORT_LIMITS.fenceAcrossKm * 1000) {
-    throw unreadable(`The outline is ${lengthInWords(acrossM)} across, and the limit is ${IMPORT_LIMITS.fenceAcrossKm} km. ` +
+    throw unreadable(`The outline is ${lengthInWords(acrossM)} across, ` +
+      `and the limit is ${IMPORT_LIMITS.fenceAcrossKm} km. ` +
       'Either a corner has a wrong digit or sign, or these are not degrees.')
   }
 

@@ -22,7 +22,10 @@ function degreesFromZone ({ lng }, { timeZone }) {
 function reasonToSwap (centre, site) {
   if (isNearPresentFence(centre, site)) return null
   if (isNearPresentFence(swapped(centre), site)) return `lie by the present geofence of ${site.name}`
-  if (degreesFromZone(centre, site) > FAR_FROM_ZONE_DEGREES && degreesFromZone(swapped(centre), site) < FITS_ZONE_DEGREES) {
+  if (!site.timeZone) return null
+
+  const isFarAsRead = degreesFromZone(centre, site) > FAR_FROM_ZONE_DEGREES
+  if (isFarAsRead && degreesFromZone(swapped(centre), site) < FITS_ZONE_DEGREES) {
     return `fit the time zone of ${site.name}, ${site.timeZone}`
   }
 }

@@ -40,7 +40,8 @@ export function saveFence (db, siteId, corners, administrator = null) {
     const site = await tx.row(sql`select name, geofence from sites where id = ${siteId} for no key update`)
     if (isDeepStrictEqual(site.geofence, corners)) return `${site.name} has this geofence already. Nothing was changed.`
 
-    const summary = `Saved the geofence of ${site.name}: ${sizeInWords(corners)}, centred on ${placeInWords(centreOf(corners))}`
+    const centre = placeInWords(centreOf(corners))
+    const summary = `Saved the geofence of ${site.name}: ${sizeInWords(corners)}, centred on ${centre}`
     await tx.row(sql`update sites set geofence = ${JSON.stringify(corners)} where id = ${siteId}`)
     await logChange(tx, administrator, summary, corners.map(placeInFigures))
     return `${summary}.`

@@ -97,9 +97,13 @@ describe('a fence is refused, with the cause,', () => {
     'with a minus missing': [cornersOf([a, b, c, { ...d, lat: 26.2 }]), 'wrong digit or sign'],
     'across the 180th meridian': [fileOf('-16.8, 179.99', '-16.8, -179.99', '-16.81, -179.99'), '180th meridian'],
     'in projected GeoJSON':
-      [jsonOf({ type: 'Polygon', coordinates: [[[541000, 7102000], [542000, 7102000], [542000, 7103000]]] }), 'these are not degrees'],
+      [
+        jsonOf({ type: 'Polygon', coordinates: [[[541000, 7102000], [542000, 7102000], [542000, 7103000]]] }),
+        'these are not degrees'
+      ],
     'on a datum that GPS does not use': [jsonOf({ ...POLYGON, crs: { properties: { name: 'EPSG:4222' } } }), '"EPSG:4222"'],
-    'with a KML corner that is no number': [edited(KML, '27.41,-26.2,', '27.41,south,'), '"27.41,south,1520" is not a corner'],
+    'with a KML corner that is no number':
+      [edited(KML, '27.41,-26.2,', '27.41,south,'), '"27.41,south,1520" is not a corner'],
     'in KML with decimal commas': [edited(KML, /(?<=2[67])\./g, ','), 'with decimal points'],
     'in KML that is cut short': [KML.subarray(0, -20), 'broken or cut short'],
     'in JSON that is cut short': [jsonOf(POLYGON).subarray(0, -2), 'broken or cut short'],

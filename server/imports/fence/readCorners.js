@@ -26,7 +26,8 @@ const isRemark = ({ text }) =>
 const isTitles = (line) => isRemark(line) && LATITUDE.test(line.text) && LONGITUDE.test(line.text)
 
 function linesOf (text) {
-  const lines = firstLines(text.trimEnd(), MOST_LINES + 1).map((typed, index) => ({ number: index + 1, typed, text: typed }))
+  const lines = firstLines(text.trimEnd(), MOST_LINES + 1)
+    .map((typed, index) => ({ number: index + 1, typed, text: typed }))
   if (lines.length > MOST_LINES) throw tooManyCorners()
   const long = lines.find(({ typed }) => typed.length > LONGEST_LINE)
   if (long) throw badLine(long)
@@ -72,7 +73,8 @@ function cornerOf (line, angles, isLongitudeFirst) {
   const [first, second, altitude, ...others] = angles
   if (second && [first, second].some(({ value }) => Math.abs(value) > 360)) throw notDegrees(quoted(line.typed))
 
-  const areLettersSound = second && (first.axis ? second.axis && second.axis !== first.axis : !second.axis) && !altitude?.axis
+  const areLettersSound =
+    second && (first.axis ? second.axis && second.axis !== first.axis : !second.axis) && !altitude?.axis
   if (!areLettersSound || others.length > 0 || Number.isNaN(first.value + second.value)) throw badLine(line)
   if (hasUnclearSign(line.text)) throw badLine(line, 'Its sign is unclear. Write south and west with a minus: -26.2051.')
 

@@ -29,13 +29,15 @@ describe('a list of corners gives the same fence', () => {
     'with hemisphere letters': square((lat, lng) => `${-lat}° S, ${lng}° E`),
     'with hemisphere letters in front, and longitude first': square((lat, lng) => `E${lng} S${-lat}`),
     'in degrees, minutes and seconds': square((lat, lng) => `${dms(lat, '°\'"')}S ${dms(lng, '°′″')}E`),
-    'in degrees, minutes and seconds with no marks': square((lat, lng, n) => `${n} ${dms(lat, '   ')}S ${dms(lng, '   ')}E`),
+    'in degrees, minutes and seconds with no marks':
+      square((lat, lng, n) => `${n} ${dms(lat, '   ')}S ${dms(lng, '   ')}E`),
     'with the word for each number': square((lat, lng) => `Lon: ${lng} Lat: ${lat}`),
     'under a title': ['North lease, surveyed 05.03.2027', '', ...square((lat, lng) => `${lat} ${lng}`)],
     'under titles that put longitude first': ['lon lat', ...square((lat, lng) => `${lng} ${lat}`)],
     'under titles that give the hemisphere': ['Latitude (S);Longitude (E)', ...square((lat, lng) => `${-lat};${lng}`)],
     'in a table that has a grid too':
-      ['Lease of 110.9 ha', 'Peg,X,Y,Longitude,Latitude', ...square((lat, lng, n) => `${n},541000,7102000,"${comma(lng)}",${lat}`)],
+      ['Lease of 110.9 ha', 'Peg,X,Y,Longitude,Latitude',
+        ...square((lat, lng, n) => `${n},541000,7102000,"${comma(lng)}",${lat}`)],
     'with the first corner repeated at the end': [...square((lat, lng) => `${lat}, ${lng}`), '-26.21, 27.4', '-26.21, 27.4']
   }
   for (const [how, lines] of Object.entries(WRITTEN)) {
@@ -62,12 +64,14 @@ describe('a list of corners', () => {
   })
 
   const UNCLEAR = [
-    '-26.2', '-26,2,27,41', '26.2 S, 27.41 N', '26.2 S, 27.41 O', '26°75\'00"S 27°24\'00"E', '(26.2), 27.41', '26.2-, 27.41',
+    '-26.2', '-26,2,27,41', '26.2 S, 27.41 N', '26.2 S, 27.41 O',
+    '26°75\'00"S 27°24\'00"E', '(26.2), 27.41', '26.2-, 27.41',
     'Dam - 26.2, 27.41', 'P3-26.2, 27.41', '#DIV/0!, 27.41', 'Second pit', '-26.2, 27.41, -26.2, 27.42'
   ]
   for (const line of UNCLEAR) {
     it(`is refused at the line ${line}`, async () => {
-      await expect(read('-26.21, 27.4', '-26.21, 27.41', line, '-26.2, 27.4')).rejects.toThrow(`Line 3, "${line}", cannot be read`)
+      await expect(read('-26.21, 27.4', '-26.21, 27.41', line, '-26.2, 27.4'))
+        .rejects.toThrow(`Line 3, "${line}", cannot be read`)
     })
   }
 })

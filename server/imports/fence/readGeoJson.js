@@ -31,11 +31,13 @@ const GEOMETRIES = new Map(Object.entries({
   MultiPolygon: many(polygon)
 }))
 
-const nameIn = (properties) => [properties?.name, properties?.Name, properties?.NAME].find((name) => typeof name === 'string')
+const nameIn = (properties) =>
+  [properties?.name, properties?.Name, properties?.NAME].find((name) => typeof name === 'string')
 
 function shapesIn (node, name, depth) {
   if (depth > IMPORT_LIMITS.nesting) throw nestedTooDeep()
-  const within = (children) => listAt(children).flatMap((child) => shapesIn(child, nameIn(node.properties) ?? name, depth + 1))
+  const within = (children) =>
+    listAt(children).flatMap((child) => shapesIn(child, nameIn(node.properties) ?? name, depth + 1))
 
   if (node?.type === 'FeatureCollection') return within(node.features)
   if (node?.type === 'GeometryCollection') return within(node.geometries)

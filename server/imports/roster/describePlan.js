@@ -5,7 +5,7 @@ export const totalsOf = ({ added, changed, unchanged, newCrews }) =>
   plural(newCrews.length, 'new crew')
 
 export function lineOnEmployee ({ number, fullName, site, crew, isContractor, active, changes }) {
-  const facts = changes ?? [site, crew ?? 'no crew', isContractor && 'contractor', !active && 'inactive']
+  const facts = changes ?? [site, crew || 'no crew', isContractor && 'contractor', active === false && 'inactive']
   return `${number} ${fullName} (${facts.filter(Boolean).join('; ')})`
 }
 

@@ -12,10 +12,12 @@ import { readRoster } from './readRoster.js'
 const CHANGEABLE_FIELDS = ['fullName', 'homeSiteId', 'crewId', 'isContractor', 'active']
 const ROWS_PER_STATEMENT = 2000
 
+/** `problems` names each bad row, and `people` are those whose own cells could be read. */
 export class BadRows extends Refusal {
-  constructor ({ problems, notes }) {
-    super(422, 'badRows', `Nothing was imported. Correct ${plural(problems.length, 'row')} of the file, and try again.`)
-    Object.assign(this, { problems, notes })
+  constructor (remedy, problems, { entries, notes }) {
+    super(422, 'badRows', `Nothing was imported. ${remedy}, and try again.`)
+    const people = entries.filter(({ faults }) => faults.length === 0).map(({ person }) => person)
+    Object.assign(this, { problems, people, notes })
   }
 }
 
@@ -37,8 +39,10 @@ async function readMine (db) {
 }
 
 function checkedPlan (roster, mine) {
+  if (mine.sites.length === 0) throw new BadRows('There is no site yet. Add each site in the console', [], roster)
+
   const { problems, notes, ...plan } = planRoster(roster.entries, mine)
-  if (problems.length > 0) throw new BadRows({ problems, notes: roster.notes })
+  if (problems.length > 0) throw new BadRows(`Correct ${plural(problems.length, 'row')} of the file`, problems, roster)
 
   const toWrite = [...plan.added, ...plan.changed]
   const fingerprint = toWrite.reduce((hash, employee) => hash.update(JSON.stringify(employee)), createHash('sha256'))

@@ -27,11 +27,13 @@ describe('a CSV roster gives the same people', () => {
   const SAVED_AS = {
     'as a clean file': [HEADER, ...ROWS],
     'with a byte-order mark, semicolons and a title above the header':
-      ['\uFEFFStaff list, March;;', ';;', 'Employee number;Full name;Site', '00417;Inés Muñoz;North', '417;Ruvo, Ana;South'],
+      ['\uFEFFStaff list, March;;', ';;', 'Employee number;Full name;Site',
+        '00417;Inés Muñoz;North', '417;Ruvo, Ana;South'],
     'with tabs': ['Employee number\tFull name\tSite', '00417\tInés Muñoz\tNorth', '417\tRuvo, Ana\tSouth'],
     'with Windows line ends': [[HEADER, ...ROWS, ''].join('\r\n')],
     'with old Mac line ends': [[HEADER, ...ROWS].join('\r')],
-    'with its titles in another case and order': ['SITE,full_name,EmployeeNumber', 'North,Inés Muñoz,00417', 'South,"Ruvo, Ana",417'],
+    'with its titles in another case and order':
+      ['SITE,full_name,EmployeeNumber', 'North,Inés Muñoz,00417', 'South,"Ruvo, Ana",417'],
     'with other words for its titles': ['Emp. No.,Name,Mine', ...ROWS],
     'with a column that counts the rows': [`No.,${HEADER}`, `1,${ROWS[0]}`, `2,${ROWS[1]}`],
     'with empty rows': ['', HEADER, ',,', ROWS[0], '', ROWS[1], ',,', ' '],

@@ -65,7 +65,8 @@ describe('a roster in a workbook', () => {
   })
 
   it('is refused when one of its sheets lacks just one column', async () => {
-    const workbook = workbookOf({ rows: [HEADER, [1, 'Ana', 'North']] }, { name: 'South', rows: [HEADER.slice(0, 2), [2, 'Ben']] })
+    const workbook =
+      workbookOf({ rows: [HEADER, [1, 'Ana', 'North']] }, { name: 'South', rows: [HEADER.slice(0, 2), [2, 'Ben']] })
 
     await expect(readRoster(workbook)).rejects.toThrow('The sheet "South" has no column for Site')
   })
