@@ -47,6 +47,8 @@ const READERS = {
   punches: (punch) => !punch.rollEntryId && movement(punch, {
     isPunch: true,
     isAcceptedPunch: punch.geoStatus === 'accepted',
+    // Its handset had nobody of that name on the roll, and offered to switch to In.
+    wasWarned: Boolean(punch.withoutOpenIn) && punch.closes?.length === 0,
     reason: punch.direction === 'in' ? PUNCH_IN_REASONS[punch.geoStatus] : 'clockedOut'
   }),
 

@@ -6,7 +6,12 @@ import { inOrder } from './order.js'
 
 export const LONGEST_SHIFT_MS = 16 * HOUR
 
+// Someone who has been marked out, or seen coming out, may still queue to clock Out.
+const TIME_TO_CLOCK_OUT_MS = 30 * MINUTE
+
 const hasTrustedTime = (movement) => Boolean(movement.receivedAt) && !movement.timeInDoubt
+const isEitherInDoubt = (one, other) => one.timeInDoubt || other.timeInDoubt
+const isRefusedPunch = (movement) => movement.isPunch && !movement.isAcceptedPunch
 
 /** An exit closes an entry only when it is known to be later. Nothing else ever closes one. */
 export function closes (exit, entry) {
@@ -18,26 +23,42 @@ export function closes (exit, entry) {
   return hasTrustedTime(exit) && hasTrustedTime(entry) && exit.time - entry.time > MINUTE
 }
 
+/** Whether an Out punch only says again what the `last` exit, or suspect Out, said. */
+function isRepeat (out, last) {
+  const windowMs = last.isPunch || out.wasWarned ? REPEAT_WINDOW_MS : TIME_TO_CLOCK_OUT_MS
+  return !isEitherInDoubt(out, last) && Math.abs(out.time - last.time) <= windowMs
+}
+
+/** Whether a date in doubt may hide that an Out punch was not the first exit after its `entry`. */
+function mayBeSecond (out, entry, history, suspects) {
+  const isRival = (other) => other !== out && !isRefusedPunch(other) && other.closes.includes(entry.id)
+  const followsSuspect = [...suspects].some((suspect) => suspect === entry || out.closes.includes(suspect.id))
+  return history.some((other) => isEitherInDoubt(out, other) && (followsSuspect || isRival(other)))
+}
+
 /** The Out punches that answer no entry. The handset was probably left on Out while the person went in. */
 function suspectOuts (history) {
   const suspects = new Set()
-  let unansweredEntry = null
+  let entry = null
   let lastOut = null
+
+  const answersEntry = (out) => entry && out.time - entry.time < LONGEST_SHIFT_MS && !mayBeSecond(out, entry, history, suspects)
 
   for (const movement of history) {
     if (movement.direction === 'in') {
-      unansweredEntry = movement
+      entry = movement
       lastOut = null
-    } else if (movement.isPunch) {
-      const isRepeat = lastOut && Math.abs(movement.time - lastOut.time) <= REPEAT_WINDOW_MS
-      const answersEntry = unansweredEntry && movement.time - unansweredEntry.time < LONGEST_SHIFT_MS
-
-      if (isRepeat ? suspects.has(lastOut) : !answersEntry) {
+    } else if (!movement.isPunch) {
+      if (entry) lastOut = movement
+      entry = null
+    } else {
+      const repeats = lastOut && isRepeat(movement, lastOut)
+      if (repeats ? suspects.has(lastOut) : !answersEntry(movement)) {
         suspects.add(movement)
-        unansweredEntry = movement
+        entry = movement
         lastOut = movement
-      } else if (movement.isAcceptedPunch && !isRepeat) {
-        unansweredEntry = null
+      } else if (movement.isAcceptedPunch && !(repeats && lastOut.isPunch)) {
+        entry = null
         lastOut = movement
       }
     }
@@ -53,7 +74,7 @@ export function entriesAndExits (movements) {
   const suspects = suspectOuts(history)
 
   const isEntry = (movement) => movement.direction === 'in' || suspects.has(movement)
-  const isExit = (movement) => !isEntry(movement) && (movement.isAcceptedPunch || !movement.isPunch)
+  const isExit = (movement) => !isEntry(movement) && !isRefusedPunch(movement)
 
   return { history, entries: [...history.filter(isEntry), ...inOrder(handedOver)], exits: history.filter(isExit) }
 }

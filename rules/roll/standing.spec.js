@@ -1,5 +1,5 @@
 import {
-  ana, having, markOut, namesOn, NOT_SYNCED, ON_H2, punchIn, punchOut, rollFrom, seenComingOut, seenGoingIn
+  ana, callOutAt, having, markOut, namesOn, NOT_SYNCED, ON_H2, punchIn, punchOut, rollFrom, seenComingOut, seenGoingIn
 } from './__fixtures__/shift.js'
 
 const INSIDE = { inside: ['Ana Ruvo'] }
@@ -89,6 +89,51 @@ describe('an Out punch', () => {
 
   it('is no longer suspect once the In arrives from another handset', () => {
     expect(namesOn([punchOut(ana, '13:40', { withoutOpenIn: true }), punchIn(ana, '05:50', ON_H2)])).toEqual(NOBODY)
+  })
+})
+
+describe.each([['a mark-out', markOut], ['a sighting', seenComingOut]])('an Out punch after %s at 10:00', (_, exit) => {
+  const withOutAt = (time, particulars) =>
+    namesOn([punchIn(ana, '05:50'), exit(ana, '10:00'), punchOut(ana, time, particulars)], callOutAt('22:00'))
+
+  it('is the same way out for 30 minutes', () => {
+    expect(withOutAt('10:30')).toEqual(NOBODY)
+  })
+
+  it('is suspect after that', () => {
+    expect(withOutAt('10:31')).toEqual(UNACCOUNTED)
+  })
+
+  it('is suspect after 2 minutes if it was confirmed over the offer to switch to In', () => {
+    expect(withOutAt('10:03', { withoutOpenIn: true, closes: [] })).toEqual(UNACCOUNTED)
+  })
+
+  it('is the same way out only once', () => {
+    const records = [punchIn(ana, '05:50'), exit(ana, '10:00'), punchOut(ana, '10:05'), punchOut(ana, '10:10')]
+
+    expect(namesOn(records)).toEqual(UNACCOUNTED)
+  })
+})
+
+describe('going back in with the direction on Out is not hidden by', () => {
+  const IN_DOUBT = { ...ON_H2, timeInDoubt: true }
+
+  it('a slow clock that makes it look like a repeat', () => {
+    expect(namesOn([punchIn(ana, '05:50'), punchOut(ana, '10:00'), punchOut(ana, '10:01', IN_DOUBT)])).toEqual(UNACCOUNTED)
+  })
+
+  it('a slow clock that dates it before the mark-out', () => {
+    const entry = punchIn(ana, '05:50')
+
+    expect(namesOn([entry, markOut(ana, '14:05', having(entry)), punchOut(ana, '13:00', IN_DOUBT)])).toEqual(UNACCOUNTED)
+  })
+
+  it('a misdated In that makes the real Out before it look suspect', () => {
+    const firstTrip = [punchIn(ana, '05:50'), punchOut(ana, '11:00')]
+    const misdated = punchIn(ana, '07:20', IN_DOUBT)
+    const records = [...firstTrip, misdated, punchOut(ana, '13:20', having(misdated)), punchOut(ana, '13:30')]
+
+    expect(namesOn(records)).toEqual(UNACCOUNTED)
   })
 })
 
