@@ -28,7 +28,7 @@ const RECORDS = {
   'roll-entries': {
     make: { by: 'markedBy', at: 'outAt' },
     stated: ['callOutId', 'employeeId', 'visitId', 'method', 'closes'],
-    later: [once('undo', { by: 'undoneBy', at: 'undoneAt' })]
+    later: [once('undo', { by: 'undoneBy', at: 'undoneAt', firstStands: true })]
   },
   'call-outs': {
     make: { by: 'startedBy', at: 'ownStartedAt' },
@@ -42,7 +42,7 @@ const RECORDS = {
         ...once('cancel', { by: 'cancelledBy', at: 'cancelledAt', also: ['state'], isDone: inState('cancelled') }),
         needs: inState('open')
       },
-      { ...once('reopen', { by: 'reopenedBy', at: 'reopenedAt' }), needs: inState('cleared') }
+      { ...once('reopen', { by: 'reopenedBy', at: 'reopenedAt', firstStands: true }), needs: inState('cleared') }
     ]
   },
   visits: {

@@ -42,7 +42,8 @@ function isHeld (state, entry) {
  * Puts scanned entries on the roll. They are kept like the server's records, so they are never uploaded.
  * `isComplete` says that the last of the hand-over is in. Answers with the entries that were new.
  */
-export const takeHandOver = ({ tunnelId, handsetId, madeAt, entries }, { isComplete }) => async (dispatch, getState, { disk }) => {
+export const takeHandOver = (handOver, { isComplete }) => async (dispatch, getState, { disk }) => {
+  const { tunnelId, handsetId, madeAt, entries } = handOver
   const fresh = entries.filter((entry) => !isHeld(getState(), entry))
   dispatch(recordsReceived(fresh.map((entry) => ({ route: HANDED_OVER, record: { ...entry, tunnelId } }))))
   await disk.flush()

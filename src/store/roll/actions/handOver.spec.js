@@ -18,7 +18,8 @@ beforeEach(async () => {
   await on(S, startCallOut(tunnelA.id))
 })
 
-const scan = (scanner, shower) => scanner.store.dispatch(takeHandOver(shower.store.dispatch(makeHandOver(tunnelA.id)), { isComplete: true }))
+const scan = (scanner, shower) =>
+  scanner.store.dispatch(takeHandOver(shower.store.dispatch(makeHandOver(tunnelA.id)), { isComplete: true }))
 
 it('keeps a scanned name across a restart, and queues nothing', async () => {
   await scan(S, H1)

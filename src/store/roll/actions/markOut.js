@@ -9,7 +9,8 @@ import { selectOpenEntryIds } from '../standings'
  * Marks out a `person`, an { employeeId } or a { visitId }, by 'face' or 'manual'. It never waits for the GPS.
  * Answers with the roll entry, or null if they were not on the roll.
  */
-export const markOut = ({ callOutId, person, method, matchScore = null }) => saveRecords(({ state, at, account, newId, make }) => {
+export const markOut = ({ callOutId, person, method, matchScore = null }) => saveRecords((save) => {
+  const { state, at, account, newId, make } = save
   const { employeeId, visitId } = person
   const { id: mainCallOutId, tunnelId } = selectCallOut(state, callOutId)
   const closes = selectOpenEntryIds(state, tunnelId, personIdOf(person))
@@ -21,7 +22,9 @@ export const markOut = ({ callOutId, person, method, matchScore = null }) => sav
     const place = selectPunchPlace(state, tunnelId)
     make('punches', { employeeId, tunnelId, direction: 'out', at, ...place, matchScore, capturedBy: account.id, rollEntryId: id })
   }
-  return make('roll-entries', { id, callOutId: mainCallOutId, tunnelId, employeeId, visitId, outAt: at, method, markedBy: account.id, closes })
+  return make('roll-entries', {
+    id, callOutId: mainCallOutId, tunnelId, employeeId, visitId, outAt: at, method, markedBy: account.id, closes
+  })
 })
 
 /** Undoes the mark-out `rollEntryId`, and any other that closed the same entries from another handset. */

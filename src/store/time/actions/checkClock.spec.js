@@ -41,7 +41,9 @@ describe('a clock that is wrong by a known amount', () => {
 })
 
 describe('a clock that has moved since the last contact', () => {
-  it.each([[30, false], [31, true], [-30, false], [-31, true]])('by %d s puts a record in doubt: %s', async (seconds, isInDoubt) => {
+  it.each([
+    [30, false], [31, true], [-30, false], [-31, true]
+  ])('by %d s puts a record in doubt: %s', async (seconds, isInDoubt) => {
     skipAhead(HOUR)
     setClockError(seconds * SECOND)
     await clockIn(handset, ana)
@@ -92,7 +94,9 @@ describe('a clock that runs backwards', () => {
   })
 })
 
-it.each([['slept', HOUR], ['had its clock put back', -HOUR]])('learns nothing from an answer if the phone %s meanwhile', (_, roundTripMs) => {
+it.each([
+  ['slept', HOUR], ['had its clock put back', -HOUR]
+])('learns nothing from an answer if the phone %s meanwhile', (_, roundTripMs) => {
   const sentAt = Date.now() - roundTripMs
   handset.store.dispatch(checkClock({ serverTime: toInstant(sentAt), sentAt, answeredAt: Date.now() }))
 
