@@ -26,7 +26,8 @@ export function createFakeApi ({ now = () => Date.now(), startingRecords = CANNE
   const records = (route) => [...changes.values()].filter((change) => change.route === route).map(({ record }) => record)
 
   function publish (route, record) {
-    if (!isDeepStrictEqual(record, find(route, record.id))) changes.set(`${route}/${record.id}`, { route, record, number: ++lastChange })
+    if (isDeepStrictEqual(record, find(route, record.id))) return
+    changes.set(`${route}/${record.id}`, { route, record, number: ++lastChange })
   }
   for (const route in startingRecords) startingRecords[route].forEach((record) => publish(route, record))
 
@@ -103,7 +104,9 @@ export function createFakeApi ({ now = () => Date.now(), startingRecords = CANNE
     if (!session) return refusal(401, 'sessionEnded', 'Your session has ended. Sign in again.')
 
     if (pathname === '/changes') return feed(session, searchParams)
-    if (pathname === '/batch') return { status: 200, body: { results: body.items.map(({ route, record }) => api.store(route, record)) } }
+    if (pathname === '/batch') {
+      return { status: 200, body: { results: body.items.map(({ route, record }) => api.store(route, record)) } }
+    }
     if (pathname === '/leave-requests' && !body) return { status: 200, body: { leaveRequests: records('leave-requests') } }
     return api.store(pathname.slice(1), body)
   }

@@ -22,7 +22,9 @@ scenario('the confirmation names H2, its user and 05:40, when it was last heard'
   const callOut = await S.startCallOut()
   await S.openConfirmation()
 
-  const named = [{ id: H2.id, name: expect.stringMatching(/^H2 /), lastUserName: 'Lena Kruger', lastHeardAt: '2027-03-01T05:40:00.000Z' }]
+  const named = [
+    { id: H2.id, name: expect.stringMatching(/^H2 /), lastUserName: 'Lena Kruger', lastHeardAt: '2027-03-01T05:40:00.000Z' }
+  ]
   expect(await S.silentHandsets()).toMatchObject(named)
   await S.clear(callOut)
   expect(await stored('call_outs')).toMatchObject([{ state: 'cleared', silentHandsets: named }])
@@ -82,7 +84,7 @@ scenario("a clear from 14:25 that syncs at 22:05 leaves a spare's 22:00 call-out
   }
 })
 
-scenario('an In from 14:12 that arrives after an offline clear contests it, and sounds the alarm', async ({ H1, H2, S, ana, at }) => {
+scenario('an In from 14:12 that arrives after an offline clear contests it, with an alarm', async ({ H1, H2, S, ana, at }) => {
   await at('14:00')
   const callOut = await S.startCallOut()
   loseSignal(S, H2)
@@ -100,6 +102,24 @@ scenario('an In from 14:12 that arrives after an offline clear contests it, and 
 
   expect(await S.callOuts()).toMatchObject([{ state: 'cleared', contested: true }])
   for (const handset of [S, H1, H2]) expect(await alarmsOn(handset)).toEqual([{ contested: ['Ana Ruvo'] }])
+})
+
+scenario('a mark-out on S, and an offline Out on H1 ten minutes later, sound no alarm', async ({ H1, S, ana, at }) => {
+  await at('05:50')
+  await H1.clock(ana, 'in')
+  loseSignal(H1)
+  await at('14:00')
+  const callOut = await S.startCallOut()
+  await S.markOut(callOut, ana)
+  await S.clear(callOut)
+  await at('14:10')
+  await H1.clock(ana, 'out')
+
+  regainSignal(H1)
+  await at('14:15')
+
+  expect(await alarmsOn(S)).toEqual([])
+  expect(await namesOn(S)).toEqual({ confirmedOut: ['Ana Ruvo'] })
 })
 
 scenario('an In three minutes after the clear is saved, and sounds the alarm', async ({ H1, H2, S, ana, at, stored }) => {

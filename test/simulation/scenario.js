@@ -5,7 +5,6 @@ import { DAY, SECOND } from '@adit/rules'
 
 import { raw, sql } from '../../server/database/index.js'
 import { selectRingingAlarms } from '../../src/store/roll'
-import { selectNamedRows } from '../../src/store/roll/lists'
 import { callAsUser } from '../../src/store/sync/actions/callAsUser'
 import { play, startRealServer, timeOf } from './stage'
 
@@ -22,7 +21,7 @@ function namesByList (rows) {
 /** The rows that a handset shows on the roll of its latest call-out. */
 export async function rowsOn (handset) {
   const [callOut] = await handset.callOuts()
-  return handset.select(selectNamedRows, await handset.roll(callOut))
+  return handset.rows(callOut)
 }
 
 /** The same as names, such as { inside: ['Ana Ruvo'] }. An empty list is left out. */

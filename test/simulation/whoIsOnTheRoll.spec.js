@@ -18,7 +18,9 @@ scenario('an In on H1 that has synced is Inside on S', async ({ H1, S, ana, at }
   expect(await namesOn(S)).toEqual({ inside: ['Ana Ruvo'] })
 })
 
-for (const [where, fix, geoStatus] of [['500 m outside the fence', OUTSIDE_BY_500_M, 'rejected'], ['with no fix', NO_FIX, 'noFix']]) {
+const REFUSED_FIXES = [['500 m outside the fence', OUTSIDE_BY_500_M, 'rejected'], ['with no fix', NO_FIX, 'noFix']]
+
+for (const [where, fix, geoStatus] of REFUSED_FIXES) {
   scenario(`an In ${where} is not accepted, and is Unaccounted`, async ({ H1, S, ana, at }) => {
     await at('05:50')
     await H1.clock(ana, 'in', fix)
@@ -79,7 +81,7 @@ scenario('In, Out and In within 2 minutes makes no third punch, and is Unaccount
   expect(await rowsOn(S)).toMatchObject([{ list: 'unaccounted', name: 'Ana Ruvo', reason: 'alreadyClocked' }])
 })
 
-scenario('an Out with no In, confirmed despite the offer to switch, is flagged and Unaccounted', async ({ H1, S, ana, at, stored }) => {
+scenario('an Out with no In, if not switched to In, is flagged and Unaccounted', async ({ H1, S, ana, at, stored }) => {
   await at('05:50')
   expect(await H1.offersSwitchToIn(ana)).toBe(true)
   await H1.clock(ana, 'out')

@@ -68,7 +68,7 @@ scenario('a mark-out with no fix is out at once, and not on the roll at 22:00', 
   expect(await namesOn(S)).toEqual({})
 })
 
-scenario('a mark-out on one online handset shows on another within 3 s, whenever it is made', async ({ H1, S, at, mine, timeline }) => {
+scenario('a mark-out on one online handset shows on another within 3 s', async ({ H1, S, at, mine, timeline }) => {
   await at('05:50')
   for (const miner of mine.miners) await H1.clock(miner, 'in')
   await at('14:00')

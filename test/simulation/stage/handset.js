@@ -8,6 +8,7 @@ import {
   cancelCallOut, clearTunnel, makeHandOver, markOut, recordSighting, reopenTunnel, selectCallOuts, selectOpenCallOut,
   selectRoll, selectSilentHandsets, selectStanding, startCallOut, syncBriefly, takeHandOver, undoMarkOut
 } from '../../../src/store/roll'
+import { selectNamedRows } from '../../../src/store/roll/lists'
 import { readClock } from '../../../src/store/time'
 import { signVisitorIn, signVisitorOut } from '../../../src/store/visits'
 import { AT_THE_PORTAL } from '../../fakeServer/cannedMine'
@@ -39,6 +40,7 @@ export async function startHandset (stage, particulars) {
     openCallOut: () => select(selectOpenCallOut, tunnelId),
     callOuts: () => select(selectCallOuts),
     roll: (callOut) => select(selectRoll, tunnelId, callOut?.id),
+    rows: (callOut) => select((state) => selectNamedRows(state, selectRoll(state, tunnelId, callOut?.id))),
     markOut: (callOut, person) => dispatch(markOut({ callOutId: callOut.id, person, method: 'manual' })),
     undo: (rollEntry) => dispatch(undoMarkOut({ person: rollEntry, rollEntryId: rollEntry.id })),
 

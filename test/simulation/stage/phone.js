@@ -42,7 +42,9 @@ export async function startPhone ({ timeline, server, chance }, { name, user }) 
 
   const open = () => app ?? launch(openStore)
 
-  function kill () {
+  async function kill () {
+    // A download is written on the next timer, and the oracle takes a handset to hold all that has reached it.
+    await timeline.wait(1)
     app?.stops.forEach((stop) => stop())
     app = null
   }

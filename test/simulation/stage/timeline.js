@@ -36,10 +36,6 @@ export function createTimeline () {
   }
 
   async function step () {
-    // The store writes to disk on a timer of no length.
-    clock.tick(0)
-    await nextTurn()
-
     if (errands.length > 0) {
       const { work, resolve } = errands.shift()
       Object.assign(globalThis, REAL_TIMERS)
