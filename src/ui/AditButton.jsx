@@ -29,7 +29,9 @@ export function AditButton ({ label, icon, main, tone = main ? 'amber' : 'outlin
       contentStyle={styles.content}
       {...props}
     >
-      {busy ? <ActivityIndicator color={colors[ink]} aria-hidden /> : icon && <AditIcon name={icon} color={ink} size={main ? 30 : 24} />}
+      {busy
+        ? <ActivityIndicator color={colors[ink]} aria-hidden />
+        : icon && <AditIcon name={icon} color={ink} size={main ? 30 : 24} />}
       <AditText variant={main ? 'title' : 'heading'} color={ink} style={styles.label}>{label}</AditText>
     </AditPressable>
   )

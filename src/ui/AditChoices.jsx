@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { SPACE } from '../styles'
 import { AditButton } from './AditButton'
 
-/** One of a few `options`, each { value, label, icon, tone }, side by side while they fit. */
+/** One of a few `options`, each { value, label, icon }, side by side while they fit. */
 export function AditChoices ({ label, options, value, onChange }) {
   return (
     <View role='radiogroup' aria-label={label} style={styles.group}>
@@ -16,7 +16,7 @@ export function AditChoices ({ label, options, value, onChange }) {
             aria-checked={isChosen}
             label={option.label}
             icon={option.icon}
-            tone={isChosen ? option.tone ?? 'white' : 'outline'}
+            tone={isChosen ? 'white' : 'outline'}
             style={styles.choice}
             onPress={() => onChange(option.value)}
           />

@@ -1,9 +1,10 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 
 import { colors, SPACE } from '../styles'
+import { AditActionBar } from './AditActionBar'
 import { AditText } from './AditText'
 
 /** A sheet at the bottom of the screen, open while it is mounted. `actions` are its buttons, top to bottom. */
@@ -20,11 +21,11 @@ export function AditDialog ({ title, actions, onDismiss, children }) {
         style={styles.modal}
         contentContainerStyle={styles.sheet}
       >
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
+        <ScrollView persistentScrollbar style={styles.scroller} contentContainerStyle={styles.body}>
           <AditText variant='title' role='heading'>{title}</AditText>
           {children}
         </ScrollView>
-        <View style={styles.actions}>{actions}</View>
+        <AditActionBar>{actions}</AditActionBar>
       </Modal>
     </Portal>
   )
@@ -34,6 +35,5 @@ const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', paddingTop: 2 * SPACE },
   sheet: { flexShrink: 1, backgroundColor: colors.ground, borderTopWidth: 2, borderTopColor: colors.outline },
   scroller: { flexGrow: 0 },
-  body: { padding: 2 * SPACE, gap: 1.5 * SPACE },
-  actions: { paddingHorizontal: 2 * SPACE, paddingBottom: 1.5 * SPACE, paddingTop: SPACE, gap: SPACE }
+  body: { padding: 2 * SPACE, gap: 1.5 * SPACE }
 })

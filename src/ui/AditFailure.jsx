@@ -15,8 +15,17 @@ export function AditFailure ({ error, ...props }) {
 
   const { kind, details } = error instanceof Failure ? error : new Failure('unexpected', { message: error.message })
   return (
-    <ScrollView nestedScrollEnabled persistentScrollbar style={[styles.frame, { maxHeight: LARGEST_SHARE_OF_SCREEN * height }]}>
-      <AditNotice tone='danger' title={t(`failures.${kind}.title`, details)} detail={t(`failures.${kind}.advice`, details)} {...props} />
+    <ScrollView
+      nestedScrollEnabled
+      persistentScrollbar
+      style={[styles.frame, { maxHeight: LARGEST_SHARE_OF_SCREEN * height }]}
+    >
+      <AditNotice
+        tone='danger'
+        title={t(`failures.${kind}.title`, details)}
+        detail={t(`failures.${kind}.advice`, details)}
+        {...props}
+      />
     </ScrollView>
   )
 }

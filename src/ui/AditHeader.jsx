@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { colors, SPACE, TOUCH_TARGET } from '../styles'
 import { AditIconButton } from './AditIconButton'
 import { AditText } from './AditText'
+import { AditTitle } from './AditTitle'
 
 export function AditHeader ({ title, subtitle, onBack, right }) {
   const { t } = useTranslation()
@@ -11,7 +12,7 @@ export function AditHeader ({ title, subtitle, onBack, right }) {
     <View style={styles.header}>
       {onBack && <AditIconButton icon='arrow-left' label={t('common.back')} onPress={onBack} />}
       <View style={[styles.words, !onBack && styles.atEdge]}>
-        <AditText variant='title' role='heading'>{title}</AditText>
+        <AditTitle role='heading'>{title}</AditTitle>
         {Boolean(subtitle) && <AditText variant='detail' color='quiet' numberOfLines={1}>{subtitle}</AditText>}
       </View>
       {right}

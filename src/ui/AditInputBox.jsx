@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { TextInput } from 'react-native-paper'
 
-import { colors, SPACE, TOUCH_TARGET, typeScale } from '../styles'
+import { colors, TOUCH_TARGET, typeScale } from '../styles'
 import { AditIconButton } from './AditIconButton'
 
 /** The box of a text field or a search. `button` is the { icon, label, onPress } of a button at its right. */
@@ -15,7 +15,7 @@ export function AditInputBox ({ label, button, ...props }) {
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.quiet}
         style={styles.input}
-        contentStyle={[button && styles.besideButton, props.multiline && styles.multiline]}
+        contentStyle={button && styles.besideButton}
         {...props}
       />
       {button && <AditIconButton color='quiet' style={styles.button} {...button} />}
@@ -26,6 +26,5 @@ export function AditInputBox ({ label, button, ...props }) {
 const styles = StyleSheet.create({
   input: { backgroundColor: colors.panel, fontSize: typeScale.body.fontSize },
   besideButton: { paddingRight: TOUCH_TARGET },
-  multiline: { minHeight: 1.5 * TOUCH_TARGET, paddingTop: 2 * SPACE, paddingBottom: 2 * SPACE },
   button: { position: 'absolute', top: 0, right: 0 }
 })

@@ -3,7 +3,7 @@ import { TouchableRipple } from 'react-native-paper'
 
 import { colors, CORNER, SPACE, TOUCH_TARGET } from '../styles'
 
-/** Anything that can be tapped: large enough for a glove, and showing that it was pressed. Its children stand in a row. */
+/** Anything that can be tapped: large enough for a glove, and showing each press. Its children stand in a row. */
 export function AditPressable ({ role = 'button', style, contentStyle, children, ...props }) {
   return (
     <TouchableRipple
@@ -20,6 +20,7 @@ export function AditPressable ({ role = 'button', style, contentStyle, children,
 }
 
 const styles = StyleSheet.create({
-  pressable: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, borderRadius: CORNER },
-  content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 1.5 * SPACE }
+  // Centred, not grown: on a phone, a child with flexGrow can stretch its button to all the height on offer.
+  pressable: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', borderRadius: CORNER },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 1.5 * SPACE }
 })

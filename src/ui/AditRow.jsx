@@ -21,7 +21,11 @@ export function AditRow ({ left, title, titleColor, detail, right, onPress, styl
   )
 
   return onPress
-    ? <AditPressable style={[styles.row, style]} contentStyle={styles.content} onPress={onPress} {...props}>{content}</AditPressable>
+    ? (
+      <AditPressable style={[styles.row, style]} contentStyle={styles.content} onPress={onPress} {...props}>
+        {content}
+      </AditPressable>
+      )
     : <View style={[styles.row, styles.content, style]} {...props}>{content}</View>
 }
 

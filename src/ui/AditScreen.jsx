@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } fro
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors, SPACE } from '../styles'
+import { AditActionBar } from './AditActionBar'
 import { AditHeader } from './AditHeader'
 
 /**
@@ -16,7 +17,7 @@ export function AditScreen ({ title, subtitle, onBack, headerRight, footer, scro
 
   const header = Boolean(title) && <AditHeader title={title} subtitle={subtitle} onBack={onBack} right={headerRight} />
   const footerBar = Boolean(footer) && (
-    <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
+    <AditActionBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</AditActionBar>
   )
   const safeArea = [styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]
 
@@ -51,13 +52,5 @@ export function AditScreen ({ title, subtitle, onBack, headerRight, footer, scro
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
-  scrolled: { flexGrow: 1, padding: 2 * SPACE, gap: 2 * SPACE },
-  footer: {
-    paddingHorizontal: 2 * SPACE,
-    paddingVertical: 1.5 * SPACE,
-    gap: SPACE,
-    backgroundColor: colors.ground,
-    borderTopWidth: 1,
-    borderTopColor: colors.line
-  }
+  scrolled: { flexGrow: 1, padding: 2 * SPACE, gap: 2 * SPACE }
 })

@@ -17,7 +17,12 @@ export function AditTag ({ name, tone = 'plain', size = 48 }) {
   return (
     <View aria-hidden style={[styles.tag, { width: size, height: size, backgroundColor: colors[fill] }]}>
       <View style={styles.hole} />
-      <AditText variant='heading' color={ink} allowFontScaling={false} style={{ fontSize: 0.4 * size, lineHeight: 0.56 * size }}>
+      <AditText
+        variant='heading'
+        color={ink}
+        allowFontScaling={false}
+        style={{ fontSize: 0.4 * size, lineHeight: 0.56 * size }}
+      >
         {initialsOf(name)}
       </AditText>
     </View>

@@ -4,13 +4,14 @@ import { fireEvent, screen, within } from '@testing-library/react-native'
 import { Keyboard, Modal } from 'react-native'
 
 import { ana, ben, gateOfficer, superintendentA, supervisor, tunnelA } from '../fakeServer'
-import { fillStorage } from './atThePortal'
-import { button, look, nextSync, pressInTurn, startRoll } from './duringABlast'
-import { happen, launchAs, press, relaunch, server, wait } from './harness'
+import { nextSync, startRoll } from './duringABlast'
+import { button, fillStorage, happen, launchAs, look, press, pressInTurn, relaunch, server, wait } from './harness'
 
 function raiseAlarm (employee, kind = 'enteredClosed') {
   const now = toInstant(Date.now())
-  const person = { employeeId: employee.id, name: employee.fullName, reason: 'clockedIn', since: now, recordedBy: supervisor.account.id }
+  const person = {
+    employeeId: employee.id, name: employee.fullName, reason: 'clockedIn', since: now, recordedBy: supervisor.account.id
+  }
   const alarm = { id: randomUUID(), callOutId: randomUUID(), tunnelId: tunnelA.id, kind, people: [person], raisedAt: now }
   server.publish('alarms', alarm)
   return alarm

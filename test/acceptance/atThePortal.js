@@ -42,12 +42,6 @@ export const stored = async (phone, route) =>
   selectRecords(await storedState(phone), route).toSorted((a, b) => a.sequence - b.sequence)
 export const listOf = async (phone, { id }) => selectStanding(await storedState(phone), tunnelA.id, id).list
 
-/** Answers with a function that frees the storage again. */
-export function fillStorage ({ device }) {
-  const write = jest.spyOn(device.storage, 'write').mockRejectedValue(new Error('The disk is full'))
-  return () => write.mockRestore()
-}
-
 let backHandlers
 
 beforeEach(() => {

@@ -3,12 +3,11 @@ import { screen } from '@testing-library/react-native'
 
 import { startCallOut } from '../../src/store/roll'
 import { ana, ben, OUTSIDE_BY_500_M, superintendentA, superintendentB, supervisor, tunnelA } from '../fakeServer'
-import { fillStorage } from './atThePortal'
 import {
-  button, clear, clock, clockedIn, counts, joinRollAs, nextSync, offlineHandset, on, openCallOuts, pressInTurn,
-  regainSignal, setTime, startAndClear, startRoll
+  clear, clock, clockedIn, counts, joinRollAs, nextSync, offlineHandset, on, openCallOuts, regainSignal, setTime,
+  startAndClear, startRoll
 } from './duringABlast'
-import { happen, launchAs, press, server, signedInHandset, wait } from './harness'
+import { button, fillStorage, happen, launchAs, press, pressInTurn, server, signedInHandset, wait } from './harness'
 
 it('check 7: a call-out lists the two who clocked In, with a timer running', async () => {
   await clockedIn(ana, ben)

@@ -2,11 +2,8 @@ import { SECOND } from '@adit/rules'
 import { screen } from '@testing-library/react-native'
 
 import { ana, otherSupervisor, OUTSIDE_BY_500_M, superintendentA } from '../fakeServer'
-import { fillStorage } from './atThePortal'
-import {
-  button, clear, clock, clockedIn, counts, look, nextSync, offlineHandset, on, pressInTurn, setTime, startRoll
-} from './duringABlast'
-import { press, server, signedInHandset, wait } from './harness'
+import { clear, clock, clockedIn, counts, nextSync, offlineHandset, on, setTime, startRoll } from './duringABlast'
+import { button, fillStorage, look, press, pressInTurn, server, signedInHandset, wait } from './harness'
 
 const stateOnServer = () => server.records('call-outs')[0].state
 
@@ -116,7 +113,9 @@ describe('a handset last heard at 05:50', () => {
   it('does not stop the clear, which keeps what was shown', async () => {
     await press('Confirm clear')
 
-    expect(server.records('call-outs')).toMatchObject([{ state: 'cleared', silentHandsets: [{ lastUserName: 'Lena Kruger' }] }])
+    expect(server.records('call-outs')).toMatchObject([
+      { state: 'cleared', silentHandsets: [{ lastUserName: 'Lena Kruger' }] }
+    ])
   })
 })
 
@@ -164,7 +163,8 @@ describe('a cleared call-out', () => {
 
     await clear()
 
-    expect(screen.getByRole('alert', { name: /^The server refused the clear/ })).toHaveTextContent(/The server will not take this/)
+    expect(screen.getByRole('alert', { name: /^The server refused the clear/ }))
+      .toHaveTextContent(/The server will not take this/)
   })
 
   it('warns of someone who goes in afterwards, who can still be marked out', async () => {

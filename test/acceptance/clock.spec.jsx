@@ -4,8 +4,8 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { FACE_IN_THE_DARK, readingOf, TWO_FACES } from '../../src/face/__fixtures__/readings'
 import { vectorScoring } from '../../src/face/__fixtures__/vectors'
 import { ana, AT_THE_PORTAL, ben, carl, faceOf, supervisor, tunnelA } from '../fakeServer'
-import { clock, fillStorage, lastResult, openClock, pressAndroidBack, stepUp, stored } from './atThePortal'
-import { happen, press, server, settle, showCamera, showFace, wait } from './harness'
+import { clock, lastResult, openClock, pressAndroidBack, stepUp, stored } from './atThePortal'
+import { fillStorage, happen, press, server, settle, showCamera, showFace, wait } from './harness'
 
 const NOT_RECOGNISED = 'Not recognised – retry'
 

@@ -60,7 +60,10 @@ describe('the site and tunnel', () => {
 })
 
 describe('the direction', () => {
-  it.each([['In', colors.amber], ['Out', colors.text]])('lights the %s sign in its own colour', async (name, backgroundColor) => {
+  it.each([
+    ['In', colors.amber],
+    ['Out', colors.text]
+  ])('lights the %s sign in its own colour', async (name, backgroundColor) => {
     await openClock()
 
     await press(name, 'radio')

@@ -9,12 +9,9 @@ import { clockPerson } from '../../src/store/punches'
 import { clearTunnel, markOut, selectOpenCallOut, selectSilentHandsets, startCallOut } from '../../src/store/roll'
 import { syncOnce } from '../../src/store/sync'
 import { AT_THE_PORTAL, newEmployee, north, superintendentA, supervisor, tunnelA } from '../fakeServer'
-import { launch, press, server, signedInHandset, timeToday, wait } from './harness'
+import { launch, look, press, pressInTurn, server, signedInHandset, timeToday, wait } from './harness'
 
 export const setTime = (time) => jest.setSystemTime(timeToday(time))
-
-/** As long as it takes to read what has just appeared. Screens take no tap sooner. */
-export const look = () => wait(SECOND)
 
 export const nextSync = () => wait(2 * SECOND)
 
@@ -32,14 +29,17 @@ export async function on ({ store }, action) {
   return result
 }
 
-export const clock = (employee, direction, { position = AT_THE_PORTAL, tunnel = tunnelA } = {}) => (dispatch, getState, { device }) => {
+export const clock = (employee, direction, place = {}) => (dispatch, getState, { device }) => {
+  const { position = AT_THE_PORTAL, tunnel = tunnelA } = place
   const now = device.clock.now()
   if (position) dispatch(fixTaken({ fix: { ...position, takenAt: now }, now }))
   return dispatch(clockPerson({ employeeId: employee.id, tunnelId: tunnel.id, direction, matchScore: 0.9 }))
 }
 
 export const tapOut = (employee) => (dispatch, getState) =>
-  dispatch(markOut({ callOutId: selectOpenCallOut(getState(), tunnelA.id).id, person: { employeeId: employee.id }, method: 'manual' }))
+  dispatch(markOut({
+    callOutId: selectOpenCallOut(getState(), tunnelA.id).id, person: { employeeId: employee.id }, method: 'manual'
+  }))
 
 export const startAndClear = () => async (dispatch, getState) => {
   const { id } = await dispatch(startCallOut(tunnelA.id))
@@ -56,7 +56,9 @@ export async function clockedIn (...employees) {
 /** Gives the server "Miner 001" and so on, each clocked In to Tunnel A. */
 export function crowdUnderground (count) {
   const at = toInstant(Date.now())
-  const punch = { tunnelId: tunnelA.id, direction: 'in', geoStatus: 'accepted', at, receivedAt: at, capturedBy: supervisor.account.id }
+  const punch = {
+    tunnelId: tunnelA.id, direction: 'in', geoStatus: 'accepted', at, receivedAt: at, capturedBy: supervisor.account.id
+  }
 
   return Array.from({ length: count }, (_, index) => {
     const employee = newEmployee(`Miner ${String(index + 1).padStart(3, '0')}`, { id: randomUUID() })
@@ -108,17 +110,7 @@ export function regainSignal ({ store, world }) {
   return store.dispatch(syncOnce())
 }
 
-/** Presses each button, reading what it brings up before the next. */
-export async function pressInTurn (...names) {
-  for (const name of names) {
-    await press(name)
-    await look()
-  }
-}
-
 export const clear = () => pressInTurn('Clear tunnel', 'Confirm clear')
-
-export const button = (name) => screen.queryByRole('button', { name })
 
 /** The roll's three counts, as they are read out. */
 export const counts = () => screen.getAllByLabelText(/^(Inside|Unaccounted|Confirmed out) \d+$/)

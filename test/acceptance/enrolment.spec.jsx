@@ -4,12 +4,13 @@ import { screen } from '@testing-library/react-native'
 import { readingOf } from '../../src/face/__fixtures__/readings'
 import { distinctVector } from '../../src/face/__fixtures__/vectors'
 import { ana, ben, carl, faceOf, supervisor } from '../fakeServer'
-import { camera, fillStorage, pressAndroidBack } from './atThePortal'
-import { happen, launchAs, press, server, showCamera, showFace, timeToday, type, wait } from './harness'
+import { camera, pressAndroidBack } from './atThePortal'
+import {
+  button, fillStorage, happen, launchAs, press, server, showCamera, showFace, timeToday, type, wait
+} from './harness'
 
 const UNTIL_THREE_CAPTURES = { frames: 20 }
 
-const button = (name) => screen.getByRole('button', { name })
 const newTemplates = () => server.records('face-templates').filter(({ enrolledBy }) => enrolledBy)
 
 async function openEnrolment () {
@@ -19,7 +20,7 @@ async function openEnrolment () {
 }
 
 async function startCameraFor ({ fullName }) {
-  await type('Name or employee number', fullName)
+  await type('Name or number', fullName)
   await press(new RegExp(fullName))
   await press('This person agrees', 'checkbox')
   await press('Start the camera')
@@ -56,7 +57,7 @@ describe('the roster', () => {
     await openEnrolment()
     expect(button(/Carl Joubert/)).toHaveTextContent(/No face yet/)
 
-    await type('Name or employee number', 'ruvo')
+    await type('Name or number', 'ruvo')
 
     expect(button(/Ana Ruvo/)).toHaveTextContent(/Face enrolled/)
   })
@@ -70,7 +71,7 @@ describe('the roster', () => {
   it('leaves out the people of another site, whose enrolment the server would refuse', async () => {
     await openEnrolment()
 
-    await type('Name or employee number', 'munoz')
+    await type('Name or number', 'munoz')
 
     expect(screen.getByText('Nobody found')).toBeOnTheScreen()
   })

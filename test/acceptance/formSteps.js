@@ -8,7 +8,7 @@ export async function pickMoment (button, moment) {
   await happen(() => fireEvent(screen.getByTestId('date-time-picker'), 'pick', moment))
 }
 
-export const searchRoster = (query) => type('Name or employee number', query)
+export const searchRoster = (query) => type('Name or number', query)
 
 export async function pickFromRoster (button, { fullName }, query = fullName) {
   await press(button)

@@ -4,12 +4,11 @@ import QRCode from 'react-native-qrcode-svg'
 
 import { readCode } from '../../src/handOver'
 import { ana, ben, superintendentA, supervisor, tunnelB } from '../fakeServer'
-import { fillStorage } from './atThePortal'
 import {
-  clock, clockedIn, counts, crowdUnderground, look, nextSync, offlineHandset, on, openCallOuts, pressInTurn,
-  regainSignal, rowOf, setTime, startRoll
+  clock, clockedIn, counts, crowdUnderground, nextSync, offlineHandset, on, openCallOuts, regainSignal, rowOf, setTime,
+  startRoll
 } from './duringABlast'
-import { happen, press, server, settle, signedInHandset, wait } from './harness'
+import { fillStorage, happen, look, press, pressInTurn, server, settle, signedInHandset, wait } from './harness'
 
 const codeOnScreen = () => screen.UNSAFE_getByType(QRCode).props.value
 

@@ -1,5 +1,6 @@
 // Importing this gives each test a fake server and a clock that moves only when the test says so.
 
+import { SECOND } from '@adit/rules'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 import { App } from '../../src/App'
@@ -36,7 +37,8 @@ function newPhone () {
     return crypto.subtle[method](...args).finally(() => cryptoJobs--)
   }
 
-  const subtle = Object.fromEntries(['importKey', 'encrypt', 'decrypt', 'deriveBits'].map((method) => [method, counted(method)]))
+  const subtle = Object.fromEntries(['importKey', 'encrypt', 'decrypt', 'deriveBits']
+    .map((method) => [method, counted(method)]))
   return { device: { ...device, crypto: { subtle, getRandomValues: (bytes) => crypto.getRandomValues(bytes) } }, world }
 }
 
@@ -88,6 +90,19 @@ export async function press (name, role = 'button') {
   await settle()
 }
 
+/** As long as it takes to read what has just appeared. Screens take no tap sooner. */
+export const look = () => wait(SECOND)
+
+/** Presses each button, reading what it brings up before the next. */
+export async function pressInTurn (...names) {
+  for (const name of names) {
+    await press(name)
+    await look()
+  }
+}
+
+export const button = (name) => screen.queryByRole('button', { name })
+
 export async function type (label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text)
   await settle()
@@ -109,3 +124,9 @@ export async function showCamera (reading, { frames = 6 } = {}) {
 }
 
 export const showFace = (employee, { pose, frames } = {}) => showCamera(readingOf(faceOf(employee), pose), { frames })
+
+/** Answers with a function that frees the storage again. */
+export function fillStorage ({ device }) {
+  const write = jest.spyOn(device.storage, 'write').mockRejectedValue(new Error('The disk is full'))
+  return () => write.mockRestore()
+}

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
-import { http, HttpResponse } from 'msw'
 
-import { gateOfficer, PASSWORD, SERVER_URL, superintendentA, supervisor, worker } from '../fakeServer'
-import { happen, launch, launchAs, press, server, signedInHandset, signInAs, type } from './harness'
+import { ana, gateOfficer, superintendentA, supervisor, worker } from '../fakeServer'
+import { clockedIn, on, startAndClear } from './duringABlast'
+import { happen, launch, launchAs, press, pressInTurn, server, signedInHandset } from './harness'
 
 const TILES = ['Clock', 'Call-outs', 'Enrolment', 'Visitor sign-in', 'Visitors', 'Leave', 'Sync queue']
 
@@ -46,7 +46,7 @@ it('offers a way back from a screen that crashes', async () => {
   handset.device.FaceCamera = () => { throw new Error('No camera driver') }
   const reactLog = jest.spyOn(console, 'error').mockImplementation(() => {})
   await launch(handset)
-  await press(/^Clock/)
+  await pressInTurn(/^Clock/, /^Tunnel A/)
 
   await press('Go back')
 
@@ -54,45 +54,27 @@ it('offers a way back from a screen that crashes', async () => {
   reactLog.mockRestore()
 })
 
-describe('changing the password', () => {
-  const NEW_PASSWORD = `${PASSWORD} changed`
-  const serverAnswers = (status, body) =>
-    server.use(http.post(`${SERVER_URL}/auth/password`, () => HttpResponse.json(body, { status })))
+describe('a cleared tunnel', () => {
+  beforeEach(async () => { await on(await signedInHandset(superintendentA), startAndClear()) })
 
-  async function changePassword (again = NEW_PASSWORD) {
-    const phone = await launchAs(worker)
-    await press('Account')
-    await press('Change password')
-    await type('Current password', PASSWORD)
-    await type('New password', NEW_PASSWORD)
-    await type('New password again', again)
-    await press('Change password')
-    return phone
-  }
+  it('is shown as closed', async () => {
+    await launchAs(supervisor)
 
-  it('makes the new one work with no signal', async () => {
-    serverAnswers(200, { credentialVersion: 2 })
-    const { world } = await changePassword()
-    await press('Done')
-    await happen(() => world.setFlightMode(true))
-    await press('Sign out')
-
-    await signInAs(worker, NEW_PASSWORD)
-
-    expect(screen.getByRole('heading', { name: worker.employee.fullName })).toBeVisible()
+    expect(screen.getByText('Tunnel A is closed')).toBeVisible()
   })
 
-  it('says when the current one is wrong', async () => {
-    serverAnswers(403, { code: 'wrongPassword', message: 'No.' })
+  it('does not pass for empty once someone is on its roll', async () => {
+    await launch(await clockedIn(ana))
 
-    await changePassword()
-
-    expect(screen.getByText('That is not your current password')).toBeVisible()
+    expect(screen.getByText('Stop the blast at Tunnel A')).toBeVisible()
+    expect(screen.queryByText(/^Cleared/)).toBeNull()
   })
 
-  it('catches a new one that was mistyped', async () => {
-    await changePassword('something else')
+  it('says when its clear is contested', async () => {
+    server.publish('call-outs', { ...server.records('call-outs')[0], contested: true })
 
-    expect(screen.getByText('This is not the same as the new password.')).toBeVisible()
+    await launchAs(supervisor)
+
+    expect(screen.getByText('The clear is contested')).toBeVisible()
   })
 })

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native'
 
 import { ana, dineo, superintendentA, supervisor, worker } from '../fakeServer'
 import { pickFromRoster, pickMoment, searchRoster } from './formSteps'
-import { happen, launchAs, press, relaunch, server, type, wait } from './harness'
+import { happen, launchAs, look, press, relaunch, server, type, wait } from './harness'
 
 function publishLeave (start, end, status, { id: employeeId } = worker.employee) {
   const dates = { startDate: `2027-${start}`, endDate: `2027-${end}`, receivedAt: '2027-02-01T08:00:00.000Z' }
@@ -29,6 +29,7 @@ async function file (start, end) {
 
 async function withdraw () {
   await press(/^Withdraw:/)
+  await look()
   await press('Yes, withdraw')
 }
 
@@ -170,6 +171,16 @@ describe('the list', () => {
 
     expect(screen.getByText('10 Jan 2027')).toBeOnTheScreen()
   })
+})
+
+it('does not take a double tap on Withdraw for its confirmation', async () => {
+  publishLeave('03-03', '03-05', 'pending')
+  await openLeave()
+
+  await press(/^Withdraw:/)
+  await press('Yes, withdraw')
+
+  expect(server.records('leave-requests')).toMatchObject([{ status: 'pending' }])
 })
 
 describe('a withdrawal with no signal', () => {

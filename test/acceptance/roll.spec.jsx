@@ -2,12 +2,13 @@ import { DAY, MINUTE, SECOND } from '@adit/rules'
 import { screen } from '@testing-library/react-native'
 
 import { recordSighting } from '../../src/store/roll'
-import { ana, ben, dineo, otherSupervisor, OUTSIDE_BY_500_M, superintendentA, supervisor, tunnelA, tunnelB } from '../fakeServer'
 import {
-  button, clock, clockedIn, counts, look, nextSync, offlineHandset, on, pressInTurn, regainSignal, rowOf,
-  setTime, startRoll, visitorOnSite
+  ana, ben, dineo, otherSupervisor, OUTSIDE_BY_500_M, superintendentA, supervisor, tunnelA, tunnelB
+} from '../fakeServer'
+import {
+  clock, clockedIn, counts, nextSync, offlineHandset, on, regainSignal, rowOf, setTime, startRoll, visitorOnSite
 } from './duringABlast'
-import { happen, press, server, signedInHandset, type, wait } from './harness'
+import { button, happen, look, press, pressInTurn, server, signedInHandset, type, wait } from './harness'
 
 const STALE_WARNING = 'Offline roll – may miss punches from other handsets'
 const ONE_INSIDE = 'Inside 1, Unaccounted 0, Confirmed out 0'
@@ -18,7 +19,12 @@ const seenGoingIn = (person, reason) => recordSighting({ tunnelId: tunnelA.id, p
 describe('who is on a roll that starts at 14:00', () => {
   it.each([
     ['an In', { '05:50': clock(ana, 'in') }, ONE_INSIDE, /Drillers.*Clocked In 05:50 by Sipho Dube$/],
-    ['an In outside the fence', { '05:50': clock(ana, 'in', { position: OUTSIDE_BY_500_M }) }, ONE_UNACCOUNTED, /Location rejected/],
+    [
+      'an In outside the fence',
+      { '05:50': clock(ana, 'in', { position: OUTSIDE_BY_500_M }) },
+      ONE_UNACCOUNTED,
+      /Location rejected/
+    ],
     ['an In with no fix', { '05:50': clock(ana, 'in', { position: null }) }, ONE_UNACCOUNTED, /No GPS fix/],
     ['an Out with no In', { '05:50': clock(ana, 'out') }, ONE_UNACCOUNTED, /May have gone in/],
     [

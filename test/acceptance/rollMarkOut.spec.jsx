@@ -1,13 +1,11 @@
 import { SECOND } from '@adit/rules'
 import { screen } from '@testing-library/react-native'
 
-import { ana, AT_THE_PORTAL, ben, carl, dineo, otherSupervisor, superintendentA } from '../fakeServer'
-import { fillStorage } from './atThePortal'
+import { ana, AT_THE_PORTAL, ben, carl, otherSupervisor, superintendentA } from '../fakeServer'
 import {
-  button, clear, clock, clockedIn, counts, joinRollAs, letListCloseUp, look, nextSync, on, pressInTurn, rowOf,
-  setTime, startRoll, tapOut
+  clear, clock, clockedIn, counts, joinRollAs, letListCloseUp, nextSync, on, rowOf, setTime, startRoll, tapOut
 } from './duringABlast'
-import { happen, press, server, showFace, signedInHandset, wait } from './harness'
+import { button, fillStorage, happen, look, press, pressInTurn, server, signedInHandset, wait } from './harness'
 
 // The list reuses its cells, so a row's place is its cell's index and not its place in the tree.
 const placeOf = (element) => element.props.index ?? placeOf(element.parent)
@@ -24,7 +22,9 @@ describe('a tap', () => {
     await press('Mark out: Ana Ruvo')
 
     expect(server.records('roll-entries')).toMatchObject([{ employeeId: ana.id, method: 'manual' }])
-    expect(server.records('punches').at(-1)).toMatchObject({ employeeId: ana.id, direction: 'out', geoStatus: 'accepted' })
+    expect(server.records('punches').at(-1)).toMatchObject({
+      employeeId: ana.id, direction: 'out', geoStatus: 'accepted'
+    })
   })
 
   it('works with no permission at all', async () => {
@@ -202,82 +202,5 @@ describe('undo', () => {
 
     expect(screen.getByText('Clocked Out 05:50 by Sipho Dube')).toBeOnTheScreen()
     expect(button(/^Undo/)).toBeNull()
-  })
-})
-
-describe('a face', () => {
-  let phone
-
-  beforeEach(async () => {
-    await clockedIn(ana, ben)
-    phone = await startRoll()
-    await press('Mark out by face')
-  })
-
-  it('takes nobody off the roll until it is confirmed', async () => {
-    await showFace(ana)
-
-    expect(screen.getByText('Ana Ruvo')).toBeOnTheScreen()
-    expect(counts()).toBe('Inside 2, Unaccounted 0, Confirmed out 0')
-  })
-
-  it('marks its owner out once confirmed', async () => {
-    await showFace(ana)
-
-    await press('Confirm out')
-
-    expect(counts()).toBe('Inside 1, Unaccounted 0, Confirmed out 1')
-    expect(server.records('roll-entries')).toMatchObject([{ employeeId: ana.id, method: 'face' }])
-  })
-
-  it('does not pass a double tap on to the next person in view', async () => {
-    await showFace(ana)
-
-    await press('Confirm out')
-    await showFace(ben, { frames: 2 })
-    await press('Confirm out')
-
-    expect(server.records('roll-entries')).toMatchObject([{ employeeId: ana.id }])
-  })
-
-  it('can be undone without leaving the camera', async () => {
-    await showFace(ana)
-
-    await pressInTurn('Confirm out', 'Undo mark-out: Ana Ruvo')
-
-    expect(counts()).toBe('Inside 2, Unaccounted 0, Confirmed out 0')
-  })
-
-  it('that is not enrolled cannot be confirmed', async () => {
-    await showFace(carl)
-
-    expect(screen.getByText('Not recognised – retry')).toBeOnTheScreen()
-    expect(button('Confirm out')).toBeDisabled()
-  })
-
-  it('that is not on the roll is said to be so', async () => {
-    await showFace(dineo)
-
-    expect(screen.getByText(/^Not on this roll/)).toBeOnTheScreen()
-    expect(button('Confirm out')).toBeNull()
-  })
-
-  it('that is not on the roll gives way to the next', async () => {
-    await showFace(dineo)
-
-    await press('Next person')
-    await showFace(ben)
-
-    expect(button('Skip Ben Okoro')).toBeOnTheScreen()
-  })
-
-  it('stays to be confirmed again when the save fails', async () => {
-    await showFace(ana)
-    fillStorage(phone)
-
-    await press('Confirm out')
-
-    expect(screen.getByText('Not saved')).toBeOnTheScreen()
-    expect(button('Confirm out')).toBeEnabled()
   })
 })

@@ -5,7 +5,9 @@ import { recordSighting } from '../../src/store/roll'
 import { ana, otherSupervisor, SERVER_URL, supervisor, tunnelA } from '../fakeServer'
 import { happen, launch, launchAs, press, relaunch, server, signedInHandset, signInAs, type, wait } from './harness'
 
-const seenGoingIn = recordSighting({ tunnelId: tunnelA.id, person: { employeeId: ana.id }, direction: 'in', reason: 'notRecognised' })
+const seenGoingIn = recordSighting({
+  tunnelId: tunnelA.id, person: { employeeId: ana.id }, direction: 'in', reason: 'notRecognised'
+})
 
 const homeOf = (user) => screen.queryByRole('heading', { name: user.employee.fullName })
 const skipAhead = (ms) => jest.setSystemTime(Date.now() + ms)
@@ -192,8 +194,16 @@ describe('a shift change with no signal', () => {
   })
 
   it.each([
-    ['their account was disabled', () => server.publish('accounts', { ...supervisor.account, disabled: true }), 'Account disabled'],
-    ['their password was reset', () => server.publish('accounts', { ...supervisor.account, credentialVersion: 2 }), /did not answer/]
+    [
+      'their account was disabled',
+      () => server.publish('accounts', { ...supervisor.account, disabled: true }),
+      'Account disabled'
+    ],
+    [
+      'their password was reset',
+      () => server.publish('accounts', { ...supervisor.account, credentialVersion: 2 }),
+      /did not answer/
+    ]
   ])('keeps them out once %s', async (_, meanwhile, message) => {
     await handBack(meanwhile)
 

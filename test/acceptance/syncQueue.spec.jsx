@@ -3,9 +3,11 @@ import { screen } from '@testing-library/react-native'
 import { clockPerson } from '../../src/store/punches'
 import { recordSighting } from '../../src/store/roll'
 import { ana, ben, supervisor, tunnelA } from '../fakeServer'
-import { launch, launchAs, press, server, signedInHandset } from './harness'
+import { launch, launchAs, press, pressInTurn, server, signedInHandset } from './harness'
 
-const punchIn = (employee) => clockPerson({ employeeId: employee.id, tunnelId: tunnelA.id, direction: 'in', matchScore: 0.9 })
+const punchIn = (employee) => clockPerson({
+  employeeId: employee.id, tunnelId: tunnelA.id, direction: 'in', matchScore: 0.9
+})
 
 async function openQueueAfter (...saves) {
   const handset = await signedInHandset(supervisor)
@@ -62,11 +64,12 @@ it('does not offer to discard the refused In of someone who is still underground
 
 it('discards a refused item, after asking, once the person is out', async () => {
   server.switches.refuses = (record) => record.direction === 'in'
-  const seenOut = recordSighting({ tunnelId: tunnelA.id, person: { employeeId: ana.id }, direction: 'out', reason: 'outRefused' })
+  const seenOut = recordSighting({
+    tunnelId: tunnelA.id, person: { employeeId: ana.id }, direction: 'out', reason: 'outRefused'
+  })
   await openQueueAfter(punchIn(ana), seenOut)
 
-  await press('Discard: In punch, Ana Ruvo')
-  await press('Discard for good')
+  await pressInTurn('Discard: In punch, Ana Ruvo', 'Discard for good')
 
   expect(screen.getByText('Everything is uploaded')).toBeOnTheScreen()
 })

@@ -10,7 +10,9 @@ import { happen, launchAs, press, relaunch, server, timeToday, type, wait } from
 
 const onPad = (event, value) => happen(() => fireEvent(screen.getByTestId('signature-pad'), event, value))
 const sign = (markup) => onPad('change', markup)
-const assignSites = (...sites) => server.publish('accounts', { ...gateOfficer.account, siteIds: sites.map(({ id }) => id) })
+const assignSites = (...sites) => server.publish('accounts', {
+  ...gateOfficer.account, siteIds: sites.map(({ id }) => id)
+})
 
 async function openForm () {
   const phone = await launchAs(gateOfficer)
@@ -55,7 +57,9 @@ it('check 11: a company employee is filled in from the roster, and needs no sign
   expect(screen.getByText('South Decline')).toBeOnTheScreen()
   expect(screen.queryByTestId('signature-pad')).toBeNull()
   await press('Sign in')
-  expect(server.records('visits')).toMatchObject([{ kind: 'employee', employeeId: ines.id, company: 'South Decline', signatureSvg: null }])
+  expect(server.records('visits')).toMatchObject([
+    { kind: 'employee', employeeId: ines.id, company: 'South Decline', signatureSvg: null }
+  ])
 })
 
 it('saves an external visitor with vehicle, host and signature', async () => {
@@ -66,7 +70,14 @@ it('saves an external visitor with vehicle, host and signature', async () => {
   await press('Sign in')
 
   expect(server.records('visits')).toMatchObject([
-    { siteId: north.id, name: 'Priya Govender', company: 'Strata', vehicle: 'LB 26 TF GP', hostId: ana.id, signatureSvg: SIGNATURE }
+    {
+      siteId: north.id,
+      name: 'Priya Govender',
+      company: 'Strata',
+      vehicle: 'LB 26 TF GP',
+      hostId: ana.id,
+      signatureSvg: SIGNATURE
+    }
   ])
 })
 
@@ -85,7 +96,8 @@ it('says what an empty form lacks', async () => {
 
   await press('Sign in')
 
-  for (const error of [/visitor's name/, /visitor's company/, /when the visitor will leave/, /^Ask the visitor to sign/]) {
+  const errors = [/visitor's name/, /visitor's company/, /when the visitor will leave/, /^Ask the visitor to sign/]
+  for (const error of errors) {
     expect(screen.getByText(error)).toBeOnTheScreen()
   }
 })

@@ -116,8 +116,10 @@ describe('from enrolment to a cleared tunnel, with the real server and the real 
       select concat_ws(': ', full_name, what) as line from records left join employees on employees.id = employee_id`)
 
     expect(records.map(({ line }) => line).sort()).toEqual([
-      'Eileen Coetzee: face', 'Eileen Coetzee: in accepted', 'Eileen Coetzee: marked out, face', 'Eileen Coetzee: out accepted',
-      'Grace Harper: face', 'Grace Harper: in accepted', 'Grace Harper: marked out, manual', 'Grace Harper: out accepted',
+      'Eileen Coetzee: face', 'Eileen Coetzee: in accepted',
+      'Eileen Coetzee: marked out, face', 'Eileen Coetzee: out accepted',
+      'Grace Harper: face', 'Grace Harper: in accepted',
+      'Grace Harper: marked out, manual', 'Grace Harper: out accepted',
       'call-out cleared'
     ])
   })

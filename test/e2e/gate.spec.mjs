@@ -13,7 +13,8 @@ describe('a visitor comes in at one gate and leaves by the other', () => {
 
   const readVisits = () => stack.db.rows(sql`
     select *, (select full_name from employees where id = host_id) as host,
-      array(select name from account_names where id in (signed_in_by, extended_by, signed_out_by) order by name) as officers,
+      array(select name from account_names
+        where id in (signed_in_by, extended_by, signed_out_by) order by name) as officers,
       round(extract(epoch from expected_out_at - in_at) / 3600)::int as hours
     from visits where name = ${NAME}`)
 
@@ -98,7 +99,9 @@ describe('a visitor comes in at one gate and leaves by the other', () => {
     await backGate.app.getByRole('tab', { name: 'On site 4' }).waitFor()
     await backGate.button('Back').click()
     await backGate.app.getByText('All uploaded').waitFor()
-    expect(await readVisits()).toMatchObject([{ officers: ['Gift Banda', 'Naledi Sithole'], hours: 3, outAt: expect.any(String) }])
+    expect(await readVisits()).toMatchObject([
+      { officers: ['Gift Banda', 'Naledi Sithole'], hours: 3, outAt: expect.any(String) }
+    ])
   })
 
   it('takes the visitor off the first gate\'s list', async () => {
@@ -113,7 +116,8 @@ describe('a visitor comes in at one gate and leaves by the other', () => {
 
     const image = page.getByRole('img', { name: `Signature of ${NAME}` })
     await image.evaluate((element) => element.decode())
-    expect(await image.evaluate((element) => element.computedStyleMap().get('background-color').toString())).toBe('rgb(245, 243, 238)')
+    const ground = await image.evaluate((element) => element.computedStyleMap().get('background-color').toString())
+    expect(ground).toBe('rgb(245, 243, 238)')
     expect((await readVisits())[0].signatureSvg).toContain('stroke="#0B0C0D"')
   })
 

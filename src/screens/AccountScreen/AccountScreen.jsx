@@ -32,7 +32,11 @@ export function AccountScreen ({ navigation }) {
       footer={<AditButton main icon='logout' label={t('account.signOut')} onPress={leave} />}
     >
       {employee && <EmployeeRow employee={employee} />}
-      <AditButton icon='key-variant' label={t('account.changePassword')} onPress={() => navigation.navigate('ChangePassword')} />
+      <AditButton
+        icon='key-variant'
+        label={t('account.changePassword')}
+        onPress={() => navigation.navigate('ChangePassword')}
+      />
       <AditTextInput
         label={t('account.handsetName')}
         hint={t('account.handsetNameHint')}

@@ -6,21 +6,18 @@ import { recordSighting, selectPerson } from '../../store/roll'
 import { AditScreen } from '../../ui'
 import { ConfirmDialog } from '../components/ConfirmDialog'
 import { PersonPicker } from '../components/PersonPicker'
-import { useDevice } from '../hooks/useDevice'
 import { useTunnel } from '../roll'
 import { AlreadyOnRoll } from './components/AlreadyOnRoll'
 
 export function AddToRollScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { haptics } = useDevice()
   const tunnel = useTunnel(route.params.tunnelId)
   const [person, setPerson] = useState(null)
   const name = useSelector((state) => person && selectPerson(state, person).name)
 
   async function add () {
     await dispatch(recordSighting({ tunnelId: tunnel.id, person, direction: 'in', reason: 'addedAtRoll' }))
-    haptics.saved()
     navigation.goBack()
   }
 

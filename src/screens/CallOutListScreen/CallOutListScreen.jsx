@@ -23,7 +23,9 @@ export function CallOutListScreen ({ navigation }) {
       )}
       {['own', 'others'].filter((whose) => groups.has(whose)).map((whose) => (
         <View key={whose} style={styles.group}>
-          {groups.size > 1 && <AditText variant='label' color='quiet' role='heading'>{t(`roll.tunnels.${whose}`)}</AditText>}
+          {groups.size > 1 && (
+            <AditText variant='label' color='quiet' role='heading'>{t(`roll.tunnels.${whose}`)}</AditText>
+          )}
           {groups.get(whose).map(({ id }) => <TunnelCard key={id} tunnelId={id} />)}
         </View>
       ))}

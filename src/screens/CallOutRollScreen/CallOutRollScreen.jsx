@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectCallOut } from '../../store/roll'
-import { hasLiveRoll } from '../../store/roll/lists'
+import { hasLiveRoll, selectCallOut } from '../../store/roll'
 import { AditEmptyState, AditScreen } from '../../ui'
 import { ReopenDialog, useTunnel } from '../roll'
 import { CancelDialog } from './components/CancelDialog'
@@ -34,13 +33,15 @@ export function CallOutRollScreen ({ navigation, route }) {
     )
   }
 
-  // The dialog stands apart from both views. An ending whose save fails comes and goes, and the dialog must stay to say so.
+  // The dialog is in neither view. An ending whose save fails comes and goes, and the dialog must stay to say so.
   return (
     <>
       {hasLiveRoll(callOut)
         ? <LiveRoll callOut={callOut} tunnel={tunnel} hasDialog={Boolean(dialog)} onOpen={setDialog} />
         : <EndedRoll callOut={callOut} tunnel={tunnel} />}
-      {Dialog && <Dialog callOut={callOut} tunnel={tunnel} onOpen={setDialog} onGoTo={goTo} onClose={() => setDialog(null)} />}
+      {Dialog && (
+        <Dialog callOut={callOut} tunnel={tunnel} onOpen={setDialog} onGoTo={goTo} onClose={() => setDialog(null)} />
+      )}
     </>
   )
 }

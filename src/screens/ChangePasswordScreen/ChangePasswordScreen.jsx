@@ -30,8 +30,16 @@ export function ChangePasswordScreen ({ navigation }) {
 
   if (isChanged) {
     return (
-      <AditScreen title={t('account.changePassword')} onBack={goBack} footer={<AditButton main label={t('account.done')} onPress={goBack} />}>
-        <AditEmptyState icon='check-bold' title={t('account.passwordChanged')} detail={t('account.passwordChangedDetail')} />
+      <AditScreen
+        title={t('account.changePassword')}
+        onBack={goBack}
+        footer={<AditButton main label={t('account.done')} onPress={goBack} />}
+      >
+        <AditEmptyState
+          icon='check-bold'
+          title={t('account.passwordChanged')}
+          detail={t('account.passwordChangedDetail')}
+        />
       </AditScreen>
     )
   }
@@ -47,7 +55,12 @@ export function ChangePasswordScreen ({ navigation }) {
     <AditScreen title={t('account.changePassword')} onBack={goBack} footer={footer}>
       <AditPasswordInput label={t('account.currentPassword')} {...field('currentPassword')} />
       <AditPasswordInput label={t('account.newPassword')} hint={lengthRule} {...field('newPassword')} />
-      <AditPasswordInput label={t('account.newPasswordAgain')} enterKeyHint='go' onSubmitEditing={submit} {...field('again')} />
+      <AditPasswordInput
+        label={t('account.newPasswordAgain')}
+        enterKeyHint='go'
+        onSubmitEditing={submit}
+        {...field('again')}
+      />
       <UnsavedWorkGuard hasUnsavedWork={Boolean(values.newPassword)} />
     </AditScreen>
   )

@@ -1,9 +1,9 @@
-import { useStore } from 'react-redux'
+import { useDispatch, useStore } from 'react-redux'
 
 import { selectIsFindingFix } from '../../store/location'
 import { confirmPunch } from '../../store/punches'
 import { useAttempt } from '../hooks/useAttempt'
-import { useSaveAndVibrate } from '../hooks/useSaveAndVibrate'
+import { useVibrateOnOutcome } from '../hooks/useVibrateOnOutcome'
 
 // The search also ends when the GPS is switched off, so leaving Clock meanwhile loses no punch.
 const endOfSearchForFix = (store) => new Promise((resolve) => {
@@ -17,7 +17,8 @@ const endOfSearchForFix = (store) => new Promise((resolve) => {
 /** What Confirm does. `onResult` is given { tunnelId } with the `outcome`, or with the `error` and its `employeeId`. */
 export function useConfirm ({ match, release, tunnelId, direction, onResult }) {
   const store = useStore()
-  const saveAndVibrate = useSaveAndVibrate()
+  const dispatch = useDispatch()
+  const vibrateOnOutcome = useVibrateOnOutcome()
 
   return useAttempt(async () => {
     const { employeeId, score } = match
@@ -25,7 +26,7 @@ export function useConfirm ({ match, release, tunnelId, direction, onResult }) {
 
     try {
       const punching = confirmPunch({ employeeId, tunnelId, direction, matchScore: score })
-      onResult({ tunnelId, outcome: await saveAndVibrate(punching, ({ isRoutine }) => isRoutine) })
+      onResult({ tunnelId, outcome: await vibrateOnOutcome(dispatch(punching), ({ isRoutine }) => isRoutine) })
       release()
     } catch (error) {
       onResult({ tunnelId, employeeId, error })

@@ -15,7 +15,9 @@ export function EnrolmentScreen ({ navigation }) {
 
   return (
     <PermissionGate name='camera' title={t('enrolment.title')} onBack={leave}>
-      {!employee && <PickStep lastSaved={lastSaved} onPick={(picked) => setProgress({ employee: picked })} onBack={leave} />}
+      {!employee && (
+        <PickStep lastSaved={lastSaved} onPick={(picked) => setProgress({ employee: picked })} onBack={leave} />
+      )}
       {employee && !consentAt && (
         <ConsentStep employee={employee} onConsent={(at) => setProgress({ employee, consentAt: at })} onBack={showList} />
       )}

@@ -2,8 +2,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectCallOut } from '../../store/roll'
-import { hasLiveRoll } from '../../store/roll/lists'
+import { hasLiveRoll, selectCallOut } from '../../store/roll'
 import { PermissionGate } from '../camera'
 import { FaceMarkOut } from './components/FaceMarkOut'
 

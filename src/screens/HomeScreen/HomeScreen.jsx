@@ -22,7 +22,9 @@ export function HomeScreen ({ navigation }) {
     <AditScreen
       title={employee?.fullName ?? t('common.appName')}
       subtitle={joinDetails(t(`common.roles.${role}`), ...sites.map(({ name }) => name))}
-      headerRight={<AditIconButton icon='account-cog' label={t('home.account')} onPress={() => navigation.navigate('Account')} />}
+      headerRight={
+        <AditIconButton icon='account-cog' label={t('account.title')} onPress={() => navigation.navigate('Account')} />
+      }
     >
       {tunnels.map((tunnel) => <BlastBanner key={tunnel.id} tunnel={tunnel} />)}
       <SyncBanner onPress={() => navigation.navigate('SyncQueue')} />

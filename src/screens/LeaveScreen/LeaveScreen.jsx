@@ -33,7 +33,12 @@ export function LeaveScreen ({ navigation }) {
   )
 
   return (
-    <AditScreen title={t('leave.title')} onBack={() => navigation.goBack()} footer={footer} scrollProps={{ ref: scroller }}>
+    <AditScreen
+      title={t('leave.title')}
+      onBack={() => navigation.goBack()}
+      footer={footer}
+      scrollProps={{ ref: scroller }}
+    >
       <EmployeeField employeeId={values.employeeId} onChange={change} />
       <View {...part('type')}>
         <TypeField value={values.type} error={errors.type} onChange={(type) => change({ type })} />
@@ -41,7 +46,12 @@ export function LeaveScreen ({ navigation }) {
       <View {...part('dates')}>
         <DateFields dates={values} error={errors.startDate ?? errors.endDate} onChange={change} />
       </View>
-      <AditTextInput label={t('leave.reason')} enterKeyHint='done' maxLength={LIMITS.reasonLength} {...form.field('reason')} />
+      <AditTextInput
+        label={t('leave.reason')}
+        enterKeyHint='done'
+        maxLength={LIMITS.reasonLength}
+        {...form.field('reason')}
+      />
       <View {...part('requests')}>
         <RequestList filedId={filedId} isFormBlank={!form.isBegun} />
       </View>

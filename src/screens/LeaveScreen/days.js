@@ -13,7 +13,7 @@ export const noonOf = (day) => parseISO(`${day}T12:00`)
 
 export const countDays = ({ startDate, endDate }) => differenceInCalendarDays(noonOf(endDate), noonOf(startDate)) + 1
 
-export const formatDay = (day) => format(noonOf(day), 'd MMM yyyy')
+const formatDay = (day) => format(noonOf(day), 'd MMM yyyy')
 
 /** "3 Mar 2027", "3–5 Mar 2027", "30 Mar – 2 Apr 2027" or "30 Dec 2026 – 2 Jan 2027". */
 export function formatDays ({ startDate, endDate }) {

@@ -4,8 +4,8 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { draftLeave, fileLeave, selectLeaveRequests } from '../../store/leave'
 import { selectAccount } from '../../store/session'
-import { useDevice } from '../hooks/useDevice'
 import { useForm } from '../hooks/useForm'
+import { useVibrateOnOutcome } from '../hooks/useVibrateOnOutcome'
 import { formatDays } from './days'
 
 const BLANK = { type: null, startDate: null, endDate: null, reason: '' }
@@ -14,7 +14,7 @@ const BLANK = { type: null, startDate: null, endDate: null, reason: '' }
 export function useLeaveForm () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { haptics } = useDevice()
+  const vibrateOnOutcome = useVibrateOnOutcome()
   const { employeeId } = useSelector(selectAccount)
   const requests = useSelector(selectLeaveRequests)
   const [filedId, setFiledId] = useState(null)
@@ -22,12 +22,12 @@ export function useLeaveForm () {
   function check (values) {
     const { problems, clash } = draftLeave(values, requests)
     const details = clash && { context: clash.status, type: clash.type, dates: formatDays(clash) }
-    return Object.fromEntries(Object.keys(problems).map((field) => [field, t(`leave.problems.${problems[field]}`, details)]))
+    const inWords = ([field, problem]) => [field, t(`leave.problems.${problem}`, details)]
+    return Object.fromEntries(Object.entries(problems).map(inWords))
   }
 
   async function onSubmit (values) {
-    const { id } = await dispatch(fileLeave(values))
-    haptics.saved()
+    const { id } = await vibrateOnOutcome(dispatch(fileLeave(values)))
     form.reset()
     setFiledId(id)
   }

@@ -7,7 +7,9 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectQueueCounts } from '../../store/records'
 import { selectWhySessionEnded, signIn } from '../../store/session'
 import { selectServerUrl } from '../../store/sync'
-import { AditButton, AditFailure, AditIcon, AditNotice, AditPasswordInput, AditRow, AditScreen, AditTextInput } from '../../ui'
+import {
+  AditButton, AditFailure, AditIcon, AditNotice, AditPasswordInput, AditRow, AditScreen, AditTextInput
+} from '../../ui'
 import { Wordmark } from '../components/Wordmark'
 import { useForm } from '../hooks/useForm'
 
@@ -50,9 +52,19 @@ export function SignInScreen ({ navigation }) {
         onSubmitEditing={() => passwordInput.current.focus()}
         {...field('employeeNumber')}
       />
-      <AditPasswordInput ref={passwordInput} label={t('signIn.password')} enterKeyHint='go' onSubmitEditing={submit} {...field('password')} />
+      <AditPasswordInput
+        ref={passwordInput}
+        label={t('signIn.password')}
+        enterKeyHint='go'
+        onSubmitEditing={submit}
+        {...field('password')}
+      />
       {pending + failed > 0 && (
-        <AditNotice icon='tray-full' title={t('signIn.queueKept', { count: pending + failed })} detail={t('signIn.queueKeptDetail')} />
+        <AditNotice
+          icon='tray-full'
+          title={t('signIn.queueKept', { count: pending + failed })}
+          detail={t('signIn.queueKeptDetail')}
+        />
       )}
       <AditRow
         title={t('signIn.changeServer')}

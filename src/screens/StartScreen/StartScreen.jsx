@@ -9,7 +9,12 @@ export function StartScreen ({ hasFailed, onRetry }) {
 
   return (
     <AditScreen footer={<AditButton main icon='refresh' label={t('common.retry')} onPress={onRetry} />}>
-      <AditEmptyState icon='database-alert' color='red' title={t('common.start.unreadable')} detail={t('common.start.unreadableAdvice')} />
+      <AditEmptyState
+        icon='database-alert'
+        color='red'
+        title={t('common.start.unreadable')}
+        detail={t('common.start.unreadableAdvice')}
+      />
     </AditScreen>
   )
 }

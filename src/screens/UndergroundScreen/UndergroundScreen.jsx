@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectUndergroundRows } from '../../store/roll/lists'
+import { selectUndergroundRows } from '../../store/roll'
 import { AditEmptyState, AditList, AditScreen } from '../../ui'
 import { RollPersonRow, StaleWarning, useTunnel } from '../roll'
 
@@ -20,7 +20,11 @@ export function UndergroundScreen ({ navigation, route }) {
         keyExtractor={({ personId }) => personId}
         renderItem={({ item }) => <RollPersonRow row={item} />}
         ListEmptyComponent={
-          <AditEmptyState icon='tunnel-outline' title={t('roll.underground', { count: 0 })} detail={t('roll.byTheRecords')} />
+          <AditEmptyState
+            icon='tunnel-outline'
+            title={t('roll.underground', { count: 0 })}
+            detail={t('roll.byTheRecords')}
+          />
         }
       />
     </AditScreen>

@@ -51,10 +51,17 @@ export function VisitScreen ({ navigation, route }) {
         {visit.syncState === 'pending' && <SyncStateStatus syncState='pending' />}
       </AditRow>
       {Boolean(refusal) && (
-        <AditNotice tone='danger' title={t('common.syncStates.failed')} detail={t('visitors.refusedAdvice', { reason: refusal })} />
+        <AditNotice
+          tone='danger'
+          title={t('common.syncStates.failed')}
+          detail={t('visitors.refusedAdvice', { reason: refusal })}
+        />
       )}
       {isOnSite && !canStayLonger && (
-        <AditNotice title={t('visitors.cannotExtend', { hours: LONGEST_STAY_HOURS })} detail={t('visitors.cannotExtendAdvice')} />
+        <AditNotice
+          title={t('visitors.cannotExtend', { hours: LONGEST_STAY_HOURS })}
+          detail={t('visitors.cannotExtendAdvice')}
+        />
       )}
       <VisitFacts visit={visit} />
       {Boolean(visit.signatureSvg) && <SignatureImage signatureSvg={visit.signatureSvg} name={visit.name} />}

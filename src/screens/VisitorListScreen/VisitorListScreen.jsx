@@ -29,7 +29,12 @@ export function VisitorListScreen ({ navigation }) {
 
   // A search needs the room that the keyboard leaves.
   const footer = !isSearching &&
-    <AditButton main icon='draw' label={t('visitors.signInAVisitor')} onPress={() => navigation.navigate('VisitorSignIn')} />
+    <AditButton
+      main
+      icon='draw'
+      label={t('visitors.signInAVisitor')}
+      onPress={() => navigation.navigate('VisitorSignIn')}
+    />
 
   const searchButton = isSearching
     ? <AditIconButton icon='magnify-close' label={t('visitors.closeSearch')} onPress={() => setQuery(null)} />
@@ -60,7 +65,9 @@ export function VisitorListScreen ({ navigation }) {
           {() => <VisitList visits={overstayed} whenEmpty='nobodyOverstayed' {...list} />}
         </Screen>
       </Navigator>
-      {leavingVisit && <SignOutDialog visit={leavingVisit} onSignedOut={() => setQuery(null)} onClose={() => setLeavingVisit(null)} />}
+      {leavingVisit && (
+        <SignOutDialog visit={leavingVisit} onSignedOut={() => setQuery(null)} onClose={() => setLeavingVisit(null)} />
+      )}
     </AditScreen>
   )
 }

@@ -96,7 +96,11 @@ export function VisitorSignInScreen ({ navigation }) {
         maxLength={LIMITS.vehicleLength}
         {...field('vehicle')}
       />
-      <HostField hostId={values.hostId} onPress={() => pickEmployee('host', 'hostId')} onRemove={() => change({ hostId: null })} />
+      <HostField
+        hostId={values.hostId}
+        onPress={() => pickEmployee('host', 'hostId')}
+        onRemove={() => change({ hostId: null })}
+      />
       <View {...part('expectedOutAt')}>
         <DepartureField
           label={t('visitors.departure')}

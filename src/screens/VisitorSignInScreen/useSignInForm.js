@@ -5,9 +5,9 @@ import { useDispatch, useSelector, useStore } from 'react-redux'
 import { preferencesChanged } from '../../store/preferences'
 import { draftVisit, selectGateSiteId, signVisitorIn } from '../../store/visits'
 import { useCurrentMinute } from '../gate'
-import { useDevice } from '../hooks/useDevice'
 import { useForm } from '../hooks/useForm'
 import { useMomentText } from '../hooks/useMomentText'
+import { useVibrateOnOutcome } from '../hooks/useVibrateOnOutcome'
 
 const BLANK = { employeeId: null, name: '', company: '', vehicle: '', hostId: null, departure: null, signatureSvg: null }
 
@@ -16,20 +16,24 @@ export function useSignInForm ({ onSignedIn }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const store = useStore()
-  const { haptics } = useDevice()
+  const vibrateOnOutcome = useVibrateOnOutcome()
   const momentText = useMomentText()
   const now = useCurrentMinute()
   const siteId = useSelector(selectGateSiteId)
 
   function check (values) {
     const { fields, problems } = draftVisit(store.getState(), { ...values, siteId }, now)
-    const limits = { kilobytes: LIMITS.signatureBytes / 1024, hours: LONGEST_STAY_HOURS, latest: momentText(latestDeparture(fields)) }
-    return Object.fromEntries(Object.keys(problems).map((field) => [field, t(`visitors.problems.${problems[field]}`, limits)]))
+    const limits = {
+      kilobytes: LIMITS.signatureBytes / 1024,
+      hours: LONGEST_STAY_HOURS,
+      latest: momentText(latestDeparture(fields))
+    }
+    const inWords = ([field, problem]) => [field, t(`visitors.problems.${problem}`, limits)]
+    return Object.fromEntries(Object.entries(problems).map(inWords))
   }
 
   async function onSubmit (values) {
-    const visit = await dispatch(signVisitorIn({ ...values, siteId }))
-    haptics.saved()
+    const visit = await vibrateOnOutcome(dispatch(signVisitorIn({ ...values, siteId })))
     onSignedIn(visit)
   }
 

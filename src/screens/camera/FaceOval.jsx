@@ -12,7 +12,12 @@ export function FaceOval ({ view, frame, color }) {
 
   return (
     <Svg {...view} style={StyleSheet.absoluteFill} aria-hidden>
-      <Path d={`M0 0 H${view.width} V${view.height} H0 z ${oval}`} fillRule='evenodd' fill={colors.ground} opacity={0.55} />
+      <Path
+        d={`M0 0 H${view.width} V${view.height} H0 z ${oval}`}
+        fillRule='evenodd'
+        fill={colors.ground}
+        opacity={0.55}
+      />
       <Path d={oval} fill='none' stroke={colors[color]} strokeWidth={4} />
     </Svg>
   )

@@ -66,15 +66,16 @@ export function FaceViewfinder ({ hint, ovalColor = 'text', onReading, style }) 
         </View>
       </View>
       {Boolean(hint) && (
-        <AditText
-          variant='heading'
-          aria-live='polite'
-          // Any larger, and it would wrap and hide the face.
-          maxFontSizeMultiplier={1.35}
-          style={[styles.hint, isRefusal && styles.refusal]}
-        >
-          {t(`camera.hints.${hint}`)}
-        </AditText>
+        <View accessible aria-live='polite'>
+          <AditText
+            variant='heading'
+            // Any larger, and it would wrap and hide the face.
+            maxFontSizeMultiplier={1.35}
+            style={[styles.hint, isRefusal && styles.refusal]}
+          >
+            {t(`camera.hints.${hint}`)}
+          </AditText>
+        </View>
       )}
       <CameraButtons facing={cameraFacing} isTorchOn={isTorchOn} />
     </View>

@@ -13,7 +13,12 @@ export function CrashScreen ({ onReopen, onBack }) {
 
   return (
     <AditScreen footer={footer}>
-      <AditEmptyState icon='alert-octagon' color='red' title={t('common.crash.title')} detail={t('common.crash.detail')} />
+      <AditEmptyState
+        icon='alert-octagon'
+        color='red'
+        title={t('common.crash.title')}
+        detail={t('common.crash.detail')}
+      />
     </AditScreen>
   )
 }

@@ -5,7 +5,7 @@ import { shallowEqual, useSelector } from 'react-redux'
 import { joinDetails } from '../../i18n'
 import { selectPerson } from '../../store/roll'
 import { colors, SPACE } from '../../styles'
-import { AditIconButton, AditTag, AditText, useIsCramped } from '../../ui'
+import { AditIconButton, AditTag, AditText, AditTitle, useIsCramped } from '../../ui'
 
 /**
  * The person whom the camera recognised, laid over the foot of the screen just above Confirm. `notice` goes over the
@@ -24,7 +24,7 @@ export function FaceCard ({ employeeId, tone, color, notice, dismissKey, isBusy,
         <View style={styles.person}>
           {!isCramped && <AditTag name={name} tone={tone} size={56} />}
           <View accessible role='alert' aria-live='polite' style={styles.words}>
-            <AditText variant='title'>{name}</AditText>
+            <AditTitle>{name}</AditTitle>
             <AditText variant='detail' color='quiet'>{joinDetails(number, !isCramped && group)}</AditText>
             {children}
           </View>
@@ -36,7 +36,20 @@ export function FaceCard ({ employeeId, tone, color, notice, dismissKey, isBusy,
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', bottom: 0, width: '100%', maxHeight: '100%', borderTopWidth: 3, backgroundColor: colors.ground },
-  person: { flexDirection: 'row', alignItems: 'center', gap: 1.5 * SPACE, paddingLeft: 2 * SPACE, paddingVertical: SPACE },
+  card: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    maxHeight: '100%',
+    borderTopWidth: 3,
+    backgroundColor: colors.ground
+  },
+  person: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1.5 * SPACE,
+    paddingLeft: 2 * SPACE,
+    paddingVertical: SPACE
+  },
   words: { flex: 1, marginRight: -1.5 * SPACE, gap: SPACE / 4 }
 })

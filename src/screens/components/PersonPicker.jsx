@@ -31,7 +31,10 @@ export function PersonPicker ({ siteId, Status, onPick }) {
   const { t } = useTranslation()
   const [kind, setKind] = useState('employee')
   const kinds = ['employee', 'visitor'].map((value) => ({ value, label: t(`roll.pick.${value}`) }))
-  const statusOfEmployee = useCallback(({ employee }) => Status && <Status person={{ employeeId: employee.id }} />, [Status])
+  const statusOfEmployee = useCallback(
+    ({ employee }) => Status && <Status person={{ employeeId: employee.id }} />,
+    [Status]
+  )
   const employees = useSelector((state) => selectNearestFirst(state, siteId))
 
   return (

@@ -12,7 +12,8 @@ import { EmployeeRow } from './EmployeeRow'
 const PAGE_SIZE = 100
 
 // Indexing the whole company takes a moment, so it is done once for each list and not each time the picker opens.
-const searchOf = weakMapMemoize((employees) => createNameSearch(employees, ({ fullName, number }) => `${fullName} ${number}`))
+const searchOf = weakMapMemoize((employees) =>
+  createNameSearch(employees, ({ fullName, number }) => `${fullName} ${number}`))
 
 /**
  * A search over `employees`, which are listed in the order given. It fills an AditScreen that does not scroll.
@@ -58,7 +59,11 @@ export function RosterPicker ({ employees, onPick, Status, header, autoFocus }) 
         renderItem={renderRow}
         ListHeaderComponent={settledQuery ? null : header}
         ListEmptyComponent={
-          <AditEmptyState icon='account-search' title={t(`common.roster.${whyEmpty}`)} detail={t(`common.roster.${whyEmpty}Advice`)} />
+          <AditEmptyState
+            icon='account-search'
+            title={t(`common.roster.${whyEmpty}`)}
+            detail={t(`common.roster.${whyEmpty}Advice`)}
+          />
         }
       />
     </>

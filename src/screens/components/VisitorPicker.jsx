@@ -21,8 +21,10 @@ export function VisitorPicker ({ siteId, Status, onPick }) {
           {Status && <Status person={{ visitId: id }} />}
         </AditRow>
       )}
-      ListEmptyComponent={<AditEmptyState icon='boom-gate' title={t('roll.pick.noVisitors')} />}
-      ListFooterComponent={<AditText variant='detail' color='quiet' style={styles.advice}>{t('roll.pick.visitorMissing')}</AditText>}
+      ListEmptyComponent={<AditEmptyState icon='boom-gate' title={t('visitors.nobodyOnSite')} />}
+      ListFooterComponent={
+        <AditText variant='detail' color='quiet' style={styles.advice}>{t('roll.pick.visitorMissing')}</AditText>
+      }
     />
   )
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
 import { colors, SPACE } from '../../styles'
-import { AditText } from '../../ui'
+import { AditText, useIsCramped } from '../../ui'
 
 // The timbered portal of assets/icon.svg.
 const PORTAL = 'M37.5 31.5h33v7.5h-33z M43.6 40.5h7.6L41.4 74H33z M64.4 40.5h-7.6L66.6 74H75z ' +
@@ -11,15 +11,16 @@ const PORTAL = 'M37.5 31.5h33v7.5h-33z M43.6 40.5h7.6L41.4 74H33z M64.4 40.5h-7.
 
 export function Wordmark () {
   const { t } = useTranslation()
+  const isCramped = useIsCramped()
   return (
-    <View style={styles.wordmark}>
+    <View style={!isCramped && styles.wordmark}>
       <View style={styles.name}>
         <Svg width={64} height={64} viewBox='32 31 44 44' aria-hidden>
           <Path d={PORTAL} fill={colors.amber} />
         </Svg>
         <AditText variant='figure' role='heading'>{t('common.appName')}</AditText>
       </View>
-      <AditText color='quiet'>{t('signIn.purpose')}</AditText>
+      {!isCramped && <AditText color='quiet'>{t('signIn.purpose')}</AditText>}
     </View>
   )
 }

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { joinDetails } from '../../i18n'
 import { selectTunnelOfVisitor, signVisitorOut } from '../../store/visits'
 import { AditNotice, AditText } from '../../ui'
-import { BlastDialog } from '../roll'
+import { ConfirmDialog } from '../components/ConfirmDialog'
 
 /** A sign-out takes a name off the blast roll for good, so it is asked about with the same care. */
 export function SignOutDialog ({ visit, onSignedOut, onClose }) {
@@ -18,16 +18,15 @@ export function SignOutDialog ({ visit, onSignedOut, onClose }) {
   }
 
   return (
-    <BlastDialog
+    <ConfirmDialog
       title={t('visitors.signOutTitle', { name: visit.name })}
+      detail={t('visitors.signOutDetail')}
       confirmLabel={t('visitors.confirmSignOut')}
-      declineLabel={t('common.cancel')}
       onConfirm={signOut}
       onClose={onClose}
     >
       {tunnel && <AditNotice tone='danger' title={t('visitors.underground', { tunnel: tunnel.name })} />}
       <AditText variant='strong'>{joinDetails(visit.company, visit.vehicle)}</AditText>
-      <AditText color='quiet'>{t('visitors.signOutDetail')}</AditText>
-    </BlastDialog>
+    </ConfirmDialog>
   )
 }

@@ -18,11 +18,20 @@ export function StayStatus ({ visit }) {
   const momentText = useMomentText()
   const minutesOver = useSelector((state) => selectMinutesOver(state, visit))
 
-  if (visit.outAt) return <AditStatus icon='logout' label={t('visitors.signedOutAt', { time: momentText(visit.outAt) })} />
+  if (visit.outAt) {
+    return <AditStatus icon='logout' label={t('visitors.signedOutAt', { time: momentText(visit.outAt) })} />
+  }
   if (minutesOver === null) {
-    return <AditStatus icon='clock-outline' color='text' label={t('visitors.dueOut', { time: momentText(visit.expectedOutAt) })} />
+    return (
+      <AditStatus
+        icon='clock-outline'
+        color='text'
+        label={t('visitors.dueOut', { time: momentText(visit.expectedOutAt) })}
+      />
+    )
   }
 
-  const label = t(minutesOver > 0 ? 'visitors.overstayedBy' : 'visitors.justOverstayed', { span: formatSpan(minutesOver * MINUTE) })
+  const label =
+    t(minutesOver > 0 ? 'visitors.overstayedBy' : 'visitors.justOverstayed', { span: formatSpan(minutesOver * MINUTE) })
   return <AditStatus icon='clock-alert' color='red' label={label} />
 }

@@ -5,7 +5,11 @@ import { colors, SPACE } from '../../styles'
 import { AditPressable, AditText, useIsCramped } from '../../ui'
 
 const PLAIN = { fill: 'panel', ink: 'text' }
-const WHEN_NOT_EMPTY = { inside: { fill: 'amber', ink: 'ground' }, unaccounted: { fill: 'redFill', ink: 'text' }, confirmedOut: PLAIN }
+const WHEN_NOT_EMPTY = {
+  inside: { fill: 'amber', ink: 'ground' },
+  unaccounted: { fill: 'redFill', ink: 'text' },
+  confirmedOut: PLAIN
+}
 
 export function CountPlate ({ list, count, onPress }) {
   const { t } = useTranslation()
@@ -31,5 +35,10 @@ export function CountPlate ({ list, count, onPress }) {
 const styles = StyleSheet.create({
   plate: { flexGrow: 1, flexShrink: 1, minWidth: '30%', borderRadius: 0 },
   stacked: { flexDirection: 'column', alignItems: 'center', gap: 0, paddingTop: SPACE / 4, paddingBottom: 0.75 * SPACE },
-  inLine: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 2 * SPACE }
+  inLine: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 2 * SPACE
+  }
 })

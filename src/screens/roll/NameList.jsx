@@ -13,7 +13,9 @@ export function NameList ({ rows }) {
   return (
     <>
       {rows.slice(0, MOST_NAMES).map((row) => <RollPersonRow key={personIdOf(row)} row={row} />)}
-      {rows.length > MOST_NAMES && <AditText variant='strong'>{t('roll.andMore', { count: rows.length - MOST_NAMES })}</AditText>}
+      {rows.length > MOST_NAMES && (
+        <AditText variant='strong'>{t('roll.andMore', { count: rows.length - MOST_NAMES })}</AditText>
+      )}
     </>
   )
 }

@@ -2,22 +2,20 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { reopenTunnel } from '../../store/roll'
-import { AditText } from '../../ui'
-import { BlastDialog } from './BlastDialog'
+import { ConfirmDialog } from '../components/ConfirmDialog'
 
 export function ReopenDialog ({ tunnel, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
 
   return (
-    <BlastDialog
+    <ConfirmDialog
       title={t('roll.reopen.title', { tunnel: tunnel.name })}
+      detail={t('roll.reopen.detail')}
       confirmLabel={t('roll.reopen.confirm')}
       declineLabel={t('roll.reopen.decline')}
       onConfirm={() => dispatch(reopenTunnel(tunnel.id))}
       onClose={onClose}
-    >
-      <AditText color='quiet'>{t('roll.reopen.detail')}</AditText>
-    </BlastDialog>
+    />
   )
 }

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectRoll } from '../../store/roll'
-import { LISTS } from '../../store/roll/lists'
+import { LISTS, selectRoll } from '../../store/roll'
 import { useIsCramped } from '../../ui'
 import { CountPlate } from './CountPlate'
 
@@ -13,7 +12,9 @@ export function RollCounts ({ callOut, onPick }) {
 
   return (
     <View style={[styles.plates, !isCramped && styles.sideBySide]}>
-      {LISTS.map((list) => <CountPlate key={list} list={list} count={roll[list].length} onPress={onPick && (() => onPick(list))} />)}
+      {LISTS.map((list) => (
+        <CountPlate key={list} list={list} count={roll[list].length} onPress={onPick && (() => onPick(list))} />
+      ))}
     </View>
   )
 }

@@ -15,11 +15,15 @@ export function SilentHandsets ({ handsets, children }) {
       {handsets.map(({ id, name, lastUserName, lastHeardAt, pending }) => (
         <View key={id} accessible>
           <AditText variant='strong'>{name}</AditText>
-          {Boolean(lastUserName) && <AditText variant='detail'>{t('roll.silent.lastUser', { name: lastUserName })}</AditText>}
+          {Boolean(lastUserName) && (
+            <AditText variant='detail'>{t('roll.silent.lastUser', { name: lastUserName })}</AditText>
+          )}
           <AditText variant='detail'>
             {lastHeardAt ? t('roll.silent.lastHeard', { time: momentText(lastHeardAt) }) : t('roll.silent.neverHeard')}
           </AditText>
-          {pending > 0 && <AditText variant='label' color='amber'>{t('roll.silent.waiting', { count: pending })}</AditText>}
+          {pending > 0 && (
+            <AditText variant='label' color='amber'>{t('roll.silent.waiting', { count: pending })}</AditText>
+          )}
         </View>
       ))}
       <AditText variant='label' color='amber'>{t('roll.silent.advice', { count })}</AditText>

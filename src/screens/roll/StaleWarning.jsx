@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectMayRollBeStale } from '../../store/roll/doubts'
+import { selectMayRollBeStale } from '../../store/roll'
 import { colors, SPACE } from '../../styles'
 import { AditStatus } from '../../ui'
 

@@ -8,7 +8,12 @@ import { AditIcon, AditPressable, AditText } from '../../ui'
 export function UndoButton ({ name, ...props }) {
   const { t } = useTranslation()
   return (
-    <AditPressable aria-label={t('roll.undoMarkOut', { name })} style={styles.button} contentStyle={styles.content} {...props}>
+    <AditPressable
+      aria-label={t('roll.undoMarkOut', { name })}
+      style={styles.button}
+      contentStyle={styles.content}
+      {...props}
+    >
       <AditIcon name='undo' size={24} />
       <AditText variant='label'>{t('roll.undo')}</AditText>
     </AditPressable>
@@ -17,5 +22,11 @@ export function UndoButton ({ name, ...props }) {
 
 const styles = StyleSheet.create({
   button: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.ground },
-  content: { flexDirection: 'column', justifyContent: 'center', gap: 0, paddingHorizontal: 1.5 * SPACE, paddingVertical: SPACE / 2 }
+  content: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: 1.5 * SPACE,
+    paddingVertical: SPACE / 2
+  }
 })

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { AditButton } from '../../../ui'
-import { useHasJustAppeared } from '../../roll'
+import { useHasJustAppeared } from '../../hooks/useHasJustAppeared'
 
 /** It appears where every screen has its main action, so it lets a tap that was already on its way go by. */
 export function AcknowledgeButton ({ onPress }) {

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, SPACE } from '../../../styles'
 import { AditButton, AditFailure, AditIcon, AditText } from '../../../ui'
 import { useDevice } from '../../hooks/useDevice'
-import { useKeepAwake } from '../../roll'
+import { useKeepAwake } from '../../hooks/useKeepAwake'
 import { AcknowledgeButton } from './AcknowledgeButton'
 import { AlarmNames } from './AlarmNames'
 

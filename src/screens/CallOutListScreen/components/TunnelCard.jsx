@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectClosingCallOut, selectOpenCallOut, startCallOut } from '../../../store/roll'
+import { selectClosingCallOut, selectOpenCallOut, selectUndergroundCount, startCallOut } from '../../../store/roll'
 import { colors, CORNER, SPACE } from '../../../styles'
 import { AditButton, AditFailure, AditStripe, AditText } from '../../../ui'
 import { useAttempt } from '../../hooks/useAttempt'
-import { CallOutTimer, ClearFacts, RefusalNotice, ReopenDialog, useHasJustAppeared, useTunnel } from '../../roll'
+import { useHasJustAppeared } from '../../hooks/useHasJustAppeared'
+import { CallOutTimer, ClearFacts, OccupiedNotice, RefusalNotice, ReopenDialog, useTunnel } from '../../roll'
 import { TunnelHeading } from './TunnelHeading'
 
 export function TunnelCard ({ tunnelId }) {
@@ -19,6 +20,7 @@ export function TunnelCard ({ tunnelId }) {
   const tunnel = useTunnel(tunnelId)
   const running = useSelector((state) => selectOpenCallOut(state, tunnelId))
   const closing = useSelector((state) => selectClosingCallOut(state, tunnelId))
+  const count = useSelector((state) => selectUndergroundCount(state, tunnelId))
   const [isReopening, setIsReopening] = useState(false)
 
   const callOut = running ?? closing
@@ -39,11 +41,14 @@ export function TunnelCard ({ tunnelId }) {
             <CallOutTimer callOut={running} />
           </View>
         )}
+        {closing && <OccupiedNotice count={count} />}
         {closing && <ClearFacts callOut={closing} />}
         {callOut && <RefusalNotice callOut={callOut} />}
         <AditFailure error={error} />
 
-        {callOut && <AditButton main={Boolean(running)} {...labelled('roll.tunnels.openRoll')} onPress={() => openRoll(callOut)} />}
+        {callOut && (
+          <AditButton main={Boolean(running)} {...labelled('roll.tunnels.openRoll')} onPress={() => openRoll(callOut)} />
+        )}
         {tunnel.isOwn && !callOut && (
           <AditButton
             main
@@ -54,7 +59,11 @@ export function TunnelCard ({ tunnelId }) {
           />
         )}
         {tunnel.isOwn && closing && <AditButton {...labelled('roll.reopen.open')} onPress={() => setIsReopening(true)} />}
-        <AditButton icon='qrcode' {...labelled('roll.handOver.open')} onPress={() => navigation.navigate('HandOver', { tunnelId })} />
+        <AditButton
+          icon='qrcode'
+          {...labelled('roll.handOver.open')}
+          onPress={() => navigation.navigate('HandOver', { tunnelId })}
+        />
       </View>
       {isReopening && <ReopenDialog tunnel={tunnel} onClose={() => setIsReopening(false)} />}
     </View>
@@ -64,5 +73,11 @@ export function TunnelCard ({ tunnelId }) {
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.panel, borderRadius: CORNER, overflow: 'hidden' },
   body: { paddingHorizontal: 1.5 * SPACE, paddingBottom: 1.5 * SPACE, gap: SPACE },
-  running: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACE }
+  running: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE
+  }
 })

@@ -23,7 +23,11 @@ export function TunnelHeading ({ tunnel, onPress }) {
         <AditText variant='detail' color='quiet'>{joinDetails(site?.name, !tunnel.isOwn && superintendent)}</AditText>
         <AditText variant='strong' color={count > 0 ? 'amber' : 'text'}>{t('roll.underground', { count })}</AditText>
         {unaccounted.length > 0 && (
-          <AditStatus icon='help-circle' color='red' label={t('roll.tunnels.unaccounted', { count: unaccounted.length })} />
+          <AditStatus
+            icon='help-circle'
+            color='red'
+            label={t('roll.tunnels.unaccounted', { count: unaccounted.length })}
+          />
         )}
       </View>
       <AditIcon name='chevron-right' color='quiet' />

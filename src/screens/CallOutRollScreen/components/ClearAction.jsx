@@ -12,7 +12,12 @@ export function ClearAction ({ callOut, onPress }) {
   return (
     <>
       {inside.length === 0 && unaccounted.length > 0 && (
-        <AditStatus role='alert' icon='alert-octagon' color='red' label={t('roll.stillUnaccounted', { count: unaccounted.length })} />
+        <AditStatus
+          role='alert'
+          icon='alert-octagon'
+          color='red'
+          label={t('roll.stillUnaccounted', { count: unaccounted.length })}
+        />
       )}
       <AditButton
         main

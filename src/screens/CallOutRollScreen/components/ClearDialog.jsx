@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
-import { clearTunnel, selectSilentHandsets, syncBriefly } from '../../../store/roll'
-import { selectUndergroundRows } from '../../../store/roll/lists'
-import { AditButton, AditNotice, AditText } from '../../../ui'
-import { BlastDialog, NameList, SilentHandsets, StaleWarning } from '../../roll'
+import { clearTunnel, selectSilentHandsets, selectUndergroundRows, syncBriefly } from '../../../store/roll'
+import { AditButton, AditNotice } from '../../../ui'
+import { ConfirmDialog } from '../../components/ConfirmDialog'
+import { NameList, SilentHandsets, StaleWarning } from '../../roll'
 
 export function ClearDialog ({ callOut, tunnel, onGoTo, onClose }) {
   const { t } = useTranslation()
@@ -20,8 +20,9 @@ export function ClearDialog ({ callOut, tunnel, onGoTo, onClose }) {
   }, [dispatch])
 
   return (
-    <BlastDialog
+    <ConfirmDialog
       title={t('roll.clear.title', { tunnel: tunnel.name })}
+      detail={t(rows.length > 0 ? 'roll.clear.stillOnRollAdvice' : 'roll.clear.detail')}
       confirmLabel={t(isChecking ? 'roll.clear.checking' : 'roll.clear.confirm')}
       declineLabel={t('roll.backToRoll')}
       isBlocked={isChecking || rows.length > 0}
@@ -30,11 +31,10 @@ export function ClearDialog ({ callOut, tunnel, onGoTo, onClose }) {
     >
       {rows.length > 0 && <AditNotice tone='danger' title={t('roll.clear.stillOnRoll', { count: rows.length })} />}
       <NameList rows={rows} />
+      <StaleWarning isSure={hasCaughtUp === false} />
       <SilentHandsets handsets={shownHandsets}>
         <AditButton icon='qrcode-scan' label={t('roll.silent.scan')} onPress={() => onGoTo('HandOver')} />
       </SilentHandsets>
-      <StaleWarning isSure={hasCaughtUp === false} />
-      <AditText color='quiet'>{t(rows.length > 0 ? 'roll.clear.stillOnRollAdvice' : 'roll.clear.detail')}</AditText>
-    </BlastDialog>
+    </ConfirmDialog>
   )
 }

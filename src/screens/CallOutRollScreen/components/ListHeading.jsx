@@ -13,11 +13,19 @@ export function ListHeading ({ list }) {
   return (
     <View style={styles.heading}>
       <AditText variant='heading' role='heading' color={COLORS[list]}>{t(`roll.lists.${list}`)}</AditText>
-      {list !== 'confirmedOut' && !isCramped && <AditText variant='detail' color='quiet'>{t('roll.tapToMarkOut')}</AditText>}
+      {list !== 'confirmedOut' && !isCramped && (
+        <AditText variant='detail' color='quiet'>{t('roll.tapToMarkOut')}</AditText>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: SPACE }
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE
+  }
 })

@@ -14,7 +14,11 @@ export function MoreDialog ({ callOut, tunnel, onGoTo, onOpen, onClose }) {
   )
 
   return (
-    <AditDialog title={t('roll.more')} onDismiss={onClose} actions={<AditButton label={t('roll.backToRoll')} onPress={onClose} />}>
+    <AditDialog
+      title={t('roll.more')}
+      onDismiss={onClose}
+      actions={<AditButton label={t('roll.backToRoll')} onPress={onClose} />}
+    >
       {action('add', 'account-plus', () => onGoTo('AddToRoll'))}
       {action('handOver', 'qrcode', () => onGoTo('HandOver'))}
       {tunnel.isOwn && callOut.state === 'open' && action('cancel', 'cancel', () => onOpen('cancel'))}

@@ -9,7 +9,11 @@ export function NotFound ({ tunnelId }) {
 
   return (
     <AditNotice icon='account-search' title={t('roll.notFound')} detail={t('roll.notFoundDetail')}>
-      <AditButton icon='account-plus' label={t('roll.add.open')} onPress={() => navigation.navigate('AddToRoll', { tunnelId })} />
+      <AditButton
+        icon='account-plus'
+        label={t('roll.add.open')}
+        onPress={() => navigation.navigate('AddToRoll', { tunnelId })}
+      />
     </AditNotice>
   )
 }

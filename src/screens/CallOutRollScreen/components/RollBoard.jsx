@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectRoll } from '../../../store/roll'
 import { SPACE } from '../../../styles'
 import { AditList, AditNotice, useIsCramped } from '../../../ui'
-import { useDevice } from '../../hooks/useDevice'
+import { useVibrateOnOutcome } from '../../hooks/useVibrateOnOutcome'
 import { RollCounts, StaleWarning } from '../../roll'
 import { useHeldRoll } from '../hooks/useHeldRoll'
 import { useListPlace } from '../hooks/useListPlace'
@@ -27,7 +27,7 @@ export function RollBoard ({ callOut, isCovered, isTyping }) {
   const { id: callOutId, tunnelId } = callOut
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { haptics } = useDevice()
+  const vibrateOnOutcome = useVibrateOnOutcome()
   const isCramped = useIsCramped()
   const [query, setQuery] = useState('')
   const [unsaved, setUnsaved] = useState(null)
@@ -43,13 +43,11 @@ export function RollBoard ({ callOut, isCovered, isTyping }) {
     holdOn()
     if (!allowsTap()) return
     try {
-      await dispatch(action)
-      haptics.saved()
+      await vibrateOnOutcome(dispatch(action))
     } catch (error) {
-      haptics.refused()
       setUnsaved({ title: titleIfUnsaved, error })
     }
-  }, [allowsTap, dispatch, haptics, holdOn])
+  }, [allowsTap, dispatch, holdOn, vibrateOnOutcome])
 
   const renderLine = useCallback(({ item }) => item.row
     ? <RollRow {...item.row} tunnelId={tunnelId} callOutId={callOutId} onSave={save} />
@@ -98,7 +96,12 @@ export function RollBoard ({ callOut, isCovered, isTyping }) {
           ListEmptyComponent={query ? <NotFound tunnelId={tunnelId} /> : null}
         />
         {hasRefusedTap && (
-          <AditNotice tone='danger' title={t('roll.tapIgnored')} detail={t('roll.tapIgnoredAdvice')} style={styles.message} />
+          <AditNotice
+            tone='danger'
+            title={t('roll.tapIgnored')}
+            detail={t('roll.tapIgnoredAdvice')}
+            style={styles.message}
+          />
         )}
       </View>
       {unsaved && <NotSavedDialog {...unsaved} onClose={() => setUnsaved(null)} />}

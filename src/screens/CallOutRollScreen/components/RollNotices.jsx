@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { SPACE } from '../../../styles'
 import { AditNotice } from '../../../ui'
-import { ClearFacts, RefusalNotice } from '../../roll'
+import { ClearFacts, OccupiedNotice, RefusalNotice } from '../../roll'
 
 /** What stands above the names. It follows `heldRoll`, so that it changes size only when the list moves anyway. */
 export function RollNotices ({ callOut, heldRoll }) {
@@ -13,12 +13,12 @@ export function RollNotices ({ callOut, heldRoll }) {
 
   return (
     <View style={styles.notices}>
-      {isCleared && count > 0 && (
-        <AditNotice tone='danger' title={t('roll.closed.occupied', { count })} detail={t('roll.closed.occupiedAdvice')} />
-      )}
+      {isCleared && <OccupiedNotice count={count} />}
       <RefusalNotice callOut={callOut} />
       {isCleared && <ClearFacts callOut={callOut} />}
-      {!isCleared && count === 0 && <AditNotice title={t('roll.underground', { count })} detail={t('roll.byTheRecords')} />}
+      {!isCleared && count === 0 && (
+        <AditNotice title={t('roll.underground', { count })} detail={t('roll.byTheRecords')} />
+      )}
     </View>
   )
 }

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectRecordsOfPerson } from '../../../store/records'
-import { markOut, selectStanding, undoMarkOut } from '../../../store/roll'
-import { selectMarkOutId } from '../../../store/roll/lists'
+import { markOut, selectMarkOutId, selectStanding, undoMarkOut } from '../../../store/roll'
 import { AditStatus, useIsCramped } from '../../../ui'
-import { JustOutRow, RollPersonRow, STRAY_TAP_MS, UndoButton } from '../../roll'
+import { STRAY_TAP_MS } from '../../hooks/useHasJustAppeared'
+import { JustOutRow, RollPersonRow, UndoButton } from '../../roll'
 
 const selectIsRefused = (state, personId, rollEntryId) =>
   selectRecordsOfPerson(state, 'roll-entries', personId).some(({ id, syncError }) => id === rollEntryId && syncError)
@@ -53,7 +53,7 @@ export const RollRow = memo(function RollRow ({ tunnelId, callOutId, onSave, ...
   return (
     <View>
       <RollPersonRow row={row} aria-hidden />
-      <JustOutRow name={name} right={undoButton} style={styles.cover} />
+      <JustOutRow name={name} undoButton={undoButton} style={styles.cover} />
     </View>
   )
 })

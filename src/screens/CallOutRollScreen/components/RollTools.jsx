@@ -12,7 +12,12 @@ export function RollTools ({ callOut, query, onSearch }) {
   return (
     <View style={styles.tools}>
       <View style={styles.search}>
-        <AditSearchInput label={t('roll.searchLabel')} placeholder={t('roll.search')} value={query} onChangeText={onSearch} />
+        <AditSearchInput
+          label={t('roll.searchLabel')}
+          placeholder={t('roll.search')}
+          value={query}
+          onChangeText={onSearch}
+        />
       </View>
       <AditButton
         icon='face-recognition'

@@ -18,7 +18,7 @@ export function useHeldRoll (roll) {
   const isBehind = heldRoll !== roll
   const catchUp = () => setHeldRoll(roll)
 
-  if (isBehind && (hasNewEntry(heldRoll.inside, roll.inside) || hasNewEntry(heldRoll.unaccounted, roll.unaccounted))) catchUp()
+  if (isBehind && ['inside', 'unaccounted'].some((list) => hasNewEntry(heldRoll[list], roll[list]))) catchUp()
 
   const onLeftAlone = useEffectEvent(catchUp)
   useEffect(() => {

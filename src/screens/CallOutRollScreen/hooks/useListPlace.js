@@ -1,8 +1,9 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react'
 
-const isSameOrder = (lines, others) => lines.length === others.length && lines.every(({ key }, index) => key === others[index].key)
+const isSameOrder = (lines, others) =>
+  lines.length === others.length && lines.every(({ key }, index) => key === others[index].key)
 
-/** Where the line at `topIndex`, or the next of its list, has gone. If they have all left, the top has the names that remain. */
+/** Where the line at `topIndex`, or the next of its list, has gone. If they have all left, it is the top. */
 function followLine (topIndex, oldLines, lines) {
   const indexes = new Map(lines.map(({ key }, index) => [key, index]))
   const kept = oldLines.slice(topIndex).find(({ key, list }) => list === oldLines[topIndex].list && indexes.has(key))

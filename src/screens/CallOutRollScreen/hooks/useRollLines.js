@@ -2,10 +2,11 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
 import { useMemo } from 'react'
 import { useSelector } from 'react-redux'
 
-import { LISTS, selectNamedRows } from '../../../store/roll/lists'
+import { LISTS, selectNamedRows } from '../../../store/roll'
 import { createNameSearch } from '../../../tools/nameSearch'
 
-const searchOf = weakMapMemoize((rows) => createNameSearch(rows, ({ name, number, group }) => [name, number, group].join(' ')))
+const searchOf = weakMapMemoize((rows) =>
+  createNameSearch(rows, ({ name, number, group }) => [name, number, group].join(' ')))
 
 const linesOf = (rows) => LISTS.flatMap((list) => {
   const own = rows.filter((row) => row.list === list).map((row) => ({ key: `${list} ${row.personId}`, list, row }))

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 
 import { useDevice } from '../../hooks/useDevice'
-import { STRAY_TAP_MS } from '../../roll'
+import { STRAY_TAP_MS } from '../../hooks/useHasJustAppeared'
 
 const MESSAGE_MS = 3000
 

@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux'
 import { selectOffersSeenOut } from '../../../store/punches'
 import { selectStanding } from '../../../store/roll'
 import { useMomentText } from '../../hooks/useMomentText'
+import { usePersonName } from '../../hooks/usePersonName'
 import { DIRECTION_LOOKS } from '../directionLooks'
 import { punchNotes, rollNote, syncNote } from '../notes'
 import { useLatestCopy } from '../useLatestCopy'
-import { usePersonName } from '../usePersonName'
 import { ResultCard } from './ResultCard'
 import { SeenOutOffer } from './SeenOutOffer'
 
@@ -45,7 +45,11 @@ export function PunchResult ({ outcome, site, onResult }) {
   return (
     <ResultCard
       tone={isRefused(punch) ? 'danger' : toneIfAccepted}
-      title={t('clock.result.punch', { name, direction: t(`common.directions.${direction}`), time: momentText(punch.at) })}
+      title={t('clock.result.punch', {
+        name,
+        direction: t(`common.directions.${direction}`),
+        time: momentText(punch.at)
+      })}
       notes={[...punchNotes(t, punch, { site, isOverturned }), onRoll, syncNote(t, punch)]}
     >
       {offer}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { AditFailure } from '../../../ui'
-import { usePersonName } from '../usePersonName'
+import { usePersonName } from '../../hooks/usePersonName'
 
 export function SaveFailure ({ employeeId, error }) {
   const { t } = useTranslation()

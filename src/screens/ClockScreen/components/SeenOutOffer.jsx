@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
 
 import { recordSighting } from '../../../store/roll'
 import { AditButton, AditFailure } from '../../../ui'
 import { useAttempt } from '../../hooks/useAttempt'
-import { useSaveAndVibrate } from '../../hooks/useSaveAndVibrate'
+import { useVibrateOnOutcome } from '../../hooks/useVibrateOnOutcome'
 
 export function SeenOutOffer ({ employeeId, tunnelId, onResult }) {
   const { t } = useTranslation()
-  const saveAndVibrate = useSaveAndVibrate()
+  const dispatch = useDispatch()
+  const vibrateOnOutcome = useVibrateOnOutcome()
   const { run, isBusy, error } = useAttempt(async () => {
     const seenOut = recordSighting({ tunnelId, person: { employeeId }, direction: 'out', reason: 'outRefused' })
-    onResult({ tunnelId, sighting: await saveAndVibrate(seenOut) })
+    onResult({ tunnelId, sighting: await vibrateOnOutcome(dispatch(seenOut)) })
   })
 
   return (

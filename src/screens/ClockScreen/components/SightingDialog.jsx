@@ -4,9 +4,9 @@ import { useDispatch } from 'react-redux'
 
 import { recordSighting } from '../../../store/roll'
 import { AditText } from '../../../ui'
-import { BlastDialog } from '../../roll'
+import { ConfirmDialog } from '../../components/ConfirmDialog'
+import { usePersonName } from '../../hooks/usePersonName'
 import { DIRECTION_LOOKS } from '../directionLooks'
-import { usePersonName } from '../usePersonName'
 import { DirectionSwitch } from './DirectionSwitch'
 
 /** It has a direction of its own, so that one person going against the queue does not leave Clock switched. */
@@ -23,16 +23,15 @@ export function SightingDialog ({ person, tunnel, initialDirection, onResult, on
   }
 
   return (
-    <BlastDialog
+    <ConfirmDialog
       title={name}
       tone={DIRECTION_LOOKS[direction].tone}
       confirmLabel={t(`clock.sighting.save.${direction}`)}
-      declineLabel={t('common.cancel')}
       onConfirm={save}
       onClose={onClose}
     >
       <AditText color='quiet'>{t(`clock.sighting.effect.${direction}`, { tunnel: tunnel.name })}</AditText>
       <DirectionSwitch direction={direction} onChange={setDirection} />
-    </BlastDialog>
+    </ConfirmDialog>
   )
 }

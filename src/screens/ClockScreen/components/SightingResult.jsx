@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectStanding } from '../../../store/roll'
+import { usePersonName } from '../../hooks/usePersonName'
 import { rollNote, syncNote } from '../notes'
 import { useLatestCopy } from '../useLatestCopy'
-import { usePersonName } from '../usePersonName'
 import { ResultCard } from './ResultCard'
 
 export function SightingResult ({ sighting: saved }) {

@@ -8,11 +8,11 @@ import { AditText } from '../../../ui'
 export function CaptureProgress ({ count }) {
   const { t } = useTranslation()
   return (
-    <View style={styles.progress}>
+    <View accessible aria-live='polite' style={styles.progress}>
       {Array.from({ length: CAPTURES_PER_TEMPLATE }, (_, index) => (
         <View key={index} style={[styles.bar, index < count && styles.captured]} />
       ))}
-      <AditText variant='label' aria-live='polite' style={styles.words}>
+      <AditText variant='label' style={styles.words}>
         {t('enrolment.captured', { done: count, total: CAPTURES_PER_TEMPLATE })}
       </AditText>
     </View>

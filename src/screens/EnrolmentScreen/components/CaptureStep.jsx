@@ -1,21 +1,23 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
 
 import { advanceEnrolment, findOtherOwner, startEnrolment } from '../../../face'
 import { enrolFace } from '../../../store/faces'
 import { AditButton, AditEmptyState, AditFailure, AditScreen } from '../../../ui'
 import { FaceViewfinder, useGallery } from '../../camera'
-import { ConfirmDialog } from '../../components/ConfirmDialog'
+import { UnsavedWorkDialog } from '../../components/UnsavedWorkDialog'
 import { useAttempt } from '../../hooks/useAttempt'
 import { useDevice } from '../../hooks/useDevice'
-import { useSaveAndVibrate } from '../../hooks/useSaveAndVibrate'
 import { useStepBack } from '../../hooks/useStepBack'
+import { useVibrateOnOutcome } from '../../hooks/useVibrateOnOutcome'
 import { CaptureProgress } from './CaptureProgress'
 import { CaptureReview } from './CaptureReview'
 
 export function CaptureStep ({ employee, consentAt, onSaved, onBack }) {
   const { t } = useTranslation()
-  const saveAndVibrate = useSaveAndVibrate()
+  const dispatch = useDispatch()
+  const vibrateOnOutcome = useVibrateOnOutcome()
   const { clock } = useDevice()
   const gallery = useGallery()
   const [{ status, hint, captures, template }, setEnrolment] = useState(startEnrolment)
@@ -33,13 +35,18 @@ export function CaptureStep ({ employee, consentAt, onSaved, onBack }) {
   }
 
   const { run: save, isBusy, error } = useAttempt(async () => {
-    await saveAndVibrate(enrolFace({ employeeId: employee.id, vector: template, consentAt }))
+    await vibrateOnOutcome(dispatch(enrolFace({ employeeId: employee.id, vector: template, consentAt })))
     onSaved()
   })
 
   const mainAction = status === 'refused'
     ? { icon: 'refresh', label: t('enrolment.startAgain'), onPress: startAgain }
-    : { label: t(otherOwner ? 'enrolment.saveAnyway' : 'enrolment.save'), disabled: !isReady, busy: isBusy, onPress: save }
+    : {
+        label: t(otherOwner ? 'enrolment.saveAnyway' : 'enrolment.save'),
+        disabled: !isReady,
+        busy: isBusy,
+        onPress: save
+      }
 
   return (
     <AditScreen
@@ -68,14 +75,10 @@ export function CaptureStep ({ employee, consentAt, onSaved, onBack }) {
         </>
       )}
       {isAskingToLeave && (
-        <ConfirmDialog
-          title={t('common.unsaved.title')}
+        <UnsavedWorkDialog
           detail={t('enrolment.capturesLost')}
-          tone='danger'
-          confirmLabel={t('common.unsaved.leave')}
-          declineLabel={t('common.unsaved.stay')}
-          onConfirm={onBack}
-          onClose={() => setIsAskingToLeave(false)}
+          onLeave={onBack}
+          onStay={() => setIsAskingToLeave(false)}
         />
       )}
     </AditScreen>

@@ -8,7 +8,7 @@ import { SPACE } from '../../../styles'
 import { AditButton, AditEmptyState, AditScreen, AditStripe, useIsCramped } from '../../../ui'
 import { FaceViewfinder, useRecognition, useWarmGps } from '../../camera'
 import { useAttempt } from '../../hooks/useAttempt'
-import { useDevice } from '../../hooks/useDevice'
+import { useVibrateOnOutcome } from '../../hooks/useVibrateOnOutcome'
 import { CallOutTimer, RollCounts, StaleWarning, useTunnel } from '../../roll'
 import { LastMarkOut } from './LastMarkOut'
 import { RecognisedCard } from './RecognisedCard'
@@ -16,7 +16,7 @@ import { RecognisedCard } from './RecognisedCard'
 export function FaceMarkOut ({ callOut, onBack }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { haptics } = useDevice()
+  const vibrateOnOutcome = useVibrateOnOutcome()
   const isCramped = useIsCramped()
   const tunnel = useTunnel(callOut.tunnelId)
   const { hint, match, hasNoFaces, onReading, release } = useRecognition()
@@ -29,12 +29,11 @@ export function FaceMarkOut ({ callOut, onBack }) {
   const { run: confirm, isBusy } = useAttempt(async () => {
     const { employeeId, score } = match
     try {
-      await dispatch(markOut({ callOutId: callOut.id, person: { employeeId }, method: 'face', matchScore: score }))
-      haptics.saved()
+      const byFace = markOut({ callOutId: callOut.id, person: { employeeId }, method: 'face', matchScore: score })
+      await vibrateOnOutcome(dispatch(byFace))
       setLastEmployeeId(employeeId)
       release()
     } catch (error) {
-      haptics.refused()
       setUnsaved({ match, error })
     }
   })
@@ -62,7 +61,13 @@ export function FaceMarkOut ({ callOut, onBack }) {
       <ScrollView contentContainerStyle={styles.content}>
         {!isCramped && summary}
         {hasNoFaces
-          ? <AditEmptyState icon='face-recognition' title={t('roll.face.noFaces')} detail={t('roll.face.noFacesDetail')} />
+          ? (
+            <AditEmptyState
+              icon='face-recognition'
+              title={t('roll.face.noFaces')}
+              detail={t('roll.face.noFacesDetail')}
+            />
+            )
           : <FaceViewfinder hint={hint} onReading={onReading} style={[styles.viewfinder, isCramped && styles.tall]} />}
         {/* The card lies over it, so it counts as newly appeared each time the card goes. */}
         {lastEmployeeId && <LastMarkOut key={Boolean(match)} callOut={callOut} employeeId={lastEmployeeId} />}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectStanding } from '../../../store/roll'
-import { selectConfirmedOutRow } from '../../../store/roll/lists'
+import { selectConfirmedOutRow, selectStanding } from '../../../store/roll'
 import { AditFailure, AditStatus } from '../../../ui'
 import { FaceCard } from '../../components/FaceCard'
 

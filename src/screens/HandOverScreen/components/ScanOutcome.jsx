@@ -19,10 +19,17 @@ function stageOf (outcome) {
 
 export function ScanOutcome ({ outcome, tunnel }) {
   const { t } = useTranslation()
-  const handset = useSelector((state) => selectRecord(state, 'handsets', outcome?.handsetId)?.name) ?? t('roll.handOver.otherHandset')
+  const knownName = useSelector((state) => selectRecord(state, 'handsets', outcome?.handsetId)?.name)
+  const handset = knownName ?? t('roll.handOver.otherHandset')
   if (outcome?.error) return <AditFailure error={outcome.error} />
 
   const stage = stageOf(outcome)
   const facts = { tunnel: tunnel.name, handset, read: outcome?.readCount, total: outcome?.count }
-  return <AditNotice {...LOOKS[stage]} title={t(`roll.handOver.${stage}`, facts)} detail={t(`roll.handOver.${stage}Advice`, facts)} />
+  return (
+    <AditNotice
+      {...LOOKS[stage]}
+      title={t(`roll.handOver.${stage}`, facts)}
+      detail={t(`roll.handOver.${stage}Advice`, facts)}
+    />
+  )
 }

@@ -28,7 +28,8 @@ export function ShowCodes ({ tunnelId }) {
   useEffect(() => {
     if (!isOnShow) return
     if (!showing) return setShowing(startShowing(dispatch(makeHandOver(tunnelId))))
-    const timer = setTimeout(() => setShowing(advanceShowing(showing, dispatch(makeHandOver(tunnelId)))), MS_FOR_EACH_CODE)
+    const showNext = () => setShowing(advanceShowing(showing, dispatch(makeHandOver(tunnelId))))
+    const timer = setTimeout(showNext, MS_FOR_EACH_CODE)
     return () => clearTimeout(timer)
   }, [dispatch, isOnShow, showing, tunnelId])
 

@@ -8,7 +8,10 @@ import { readClock } from '../../../store/time'
 import { Failure } from '../../../tools/Failure'
 import { useDevice } from '../../hooks/useDevice'
 
-/** Takes a scanner's codes. `outcome` tells of the last: { error }, or { handsetId, count, readCount, isStale, isComplete }. */
+/**
+ * Takes a scanner's codes. `outcome` tells of the last: { error }, or
+ * { handsetId, count, readCount, isStale, isComplete }.
+ */
 export function useScan (tunnelId) {
   const { dispatch, getState } = useStore()
   const { haptics } = useDevice()

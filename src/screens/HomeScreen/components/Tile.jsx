@@ -8,7 +8,9 @@ import { AditIcon, AditPressable, AditStatus, AditText, useIsCramped } from '../
 
 const selectNothing = () => 0
 
-export function Tile ({ screen, icon, title, detail, warning, selectCount = selectNothing, selectWarningCount = selectNothing, isMain }) {
+export function Tile ({
+  screen, icon, title, detail, warning, selectCount = selectNothing, selectWarningCount = selectNothing, isMain
+}) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isFullWidth = useIsCramped() || isMain
@@ -24,7 +26,9 @@ export function Tile ({ screen, icon, title, detail, warning, selectCount = sele
       <AditIcon name={icon} color={isMain ? 'ground' : 'amber'} size={isMain ? 56 : 36} />
       <View style={styles.words}>
         <AditText variant={isMain ? 'display' : 'title'} color={isMain ? 'ground' : 'text'}>{t(title)}</AditText>
-        <AditText variant={isMain ? 'strong' : 'detail'} color={isMain ? 'ground' : 'quiet'}>{t(detail, { count })}</AditText>
+        <AditText variant={isMain ? 'strong' : 'detail'} color={isMain ? 'ground' : 'quiet'}>
+          {t(detail, { count })}
+        </AditText>
         {warningCount > 0 && <AditStatus icon='clock-alert' color='red' label={t(warning, { count: warningCount })} />}
       </View>
     </AditPressable>
@@ -32,7 +36,7 @@ export function Tile ({ screen, icon, title, detail, warning, selectCount = sele
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '45%', backgroundColor: colors.panel },
+  tile: { flexGrow: 1, flexBasis: '45%', justifyContent: 'flex-start', backgroundColor: colors.panel },
   fullWidth: { flexBasis: '100%' },
   main: { backgroundColor: colors.amber },
   content: { flexDirection: 'column', alignItems: 'flex-start', gap: 2 * SPACE, padding: 1.5 * SPACE },

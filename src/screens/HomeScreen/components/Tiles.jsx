@@ -8,24 +8,29 @@ import { selectOverstayedCount, selectVisitsOnSite } from '../../../store/visits
 import { SPACE } from '../../../styles'
 import { Tile } from './Tile'
 
-const CLOCK = { screen: 'Clock', icon: 'face-recognition', title: 'home.clock', detail: 'home.clockDetail' }
+const CLOCK = { screen: 'Clock', icon: 'face-recognition', title: 'clock.title', detail: 'home.clockDetail' }
 
-const ENROLMENT = { screen: 'Enrolment', icon: 'account-plus', title: 'home.enrolment', detail: 'home.enrolmentDetail' }
+const ENROLMENT = { screen: 'Enrolment', icon: 'account-plus', title: 'enrolment.title', detail: 'home.enrolmentDetail' }
 
-const VISITOR_SIGN_IN = { screen: 'VisitorSignIn', icon: 'draw', title: 'home.visitorSignIn', detail: 'home.visitorSignInDetail' }
+const VISITOR_SIGN_IN = {
+  screen: 'VisitorSignIn',
+  icon: 'draw',
+  title: 'visitors.signInTitle',
+  detail: 'home.visitorSignInDetail'
+}
 
 const CALL_OUTS = {
   screen: 'CallOutList',
   icon: 'bullhorn',
-  title: 'home.callOuts',
-  detail: 'home.underground',
+  title: 'roll.tunnels.title',
+  detail: 'roll.underground',
   selectCount: (state) => selectSiteTunnels(state).reduce((sum, { id }) => sum + selectUndergroundCount(state, id), 0)
 }
 
 const VISITORS = {
   screen: 'VisitorList',
   icon: 'boom-gate',
-  title: 'home.visitors',
+  title: 'visitors.title',
   detail: 'home.onSite',
   selectCount: (state) => selectVisitsOnSite(state).length,
   warning: 'home.overstayed',
@@ -35,15 +40,16 @@ const VISITORS = {
 const LEAVE = {
   screen: 'Leave',
   icon: 'calendar-range',
-  title: 'home.leave',
+  title: 'leave.title',
   detail: 'home.leavePending',
-  selectCount: (state) => selectLeaveRequests(state).filter(({ status, syncError }) => status === 'pending' && !syncError).length
+  selectCount: (state) =>
+    selectLeaveRequests(state).filter(({ status, syncError }) => status === 'pending' && !syncError).length
 }
 
 const SYNC_QUEUE = {
   screen: 'SyncQueue',
   icon: 'tray-arrow-up',
-  title: 'home.syncQueue',
+  title: 'sync.title',
   detail: 'home.queued',
   selectCount: (state) => selectQueueCounts(state).pending + selectQueueCounts(state).failed
 }

@@ -8,7 +8,9 @@ import { useRefusalText } from '../../hooks/useRefusalText'
 
 function wordingFor (request) {
   if (wasNeverFiled(request)) return { tone: 'danger', title: 'leave.refusals.neverFiled', action: 'leave.remove' }
-  if (request.syncError.code === 'tooLate') return { tone: 'warning', title: 'leave.refusals.tooLate', action: 'common.dismiss' }
+  if (request.syncError.code === 'tooLate') {
+    return { tone: 'warning', title: 'leave.refusals.tooLate', action: 'common.dismiss' }
+  }
   return { tone: 'danger', title: 'leave.refusals.other', action: 'common.dismiss' }
 }
 

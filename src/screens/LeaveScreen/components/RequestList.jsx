@@ -26,7 +26,9 @@ export const RequestList = memo(function RequestList ({ filedId, isFormBlank }) 
     <View style={styles.list}>
       <AditText variant='title' role='heading'>{t('leave.requests')}</AditText>
       {isFormBlank && filed.some(mayBeWithdrawn) && <AditNotice tone='done' title={t('leave.saved')} />}
-      {requests.length === 0 && <AditEmptyState icon='calendar-range' title={t('leave.empty')} detail={t('leave.emptyDetail')} />}
+      {requests.length === 0 && (
+        <AditEmptyState icon='calendar-range' title={t('leave.empty')} detail={t('leave.emptyDetail')} />
+      )}
       {shown.map((request) => <RequestRow key={request.id} request={request} onWithdraw={setRequestToWithdraw} />)}
       {requests.length > shownCount && (
         <AditButton label={t('leave.showEarlier')} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />

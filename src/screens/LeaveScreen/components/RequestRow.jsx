@@ -28,7 +28,8 @@ export function RequestRow ({ request, onWithdraw }) {
   const { reason, decisionReason } = request
   const status = wasNeverFiled(request) ? 'neverFiled' : request.status
   const dates = formatDays(request)
-  const [title, ...details] = [leadsCrew && name, dates, request.type, t('leave.days', { count: countDays(request) })].filter(Boolean)
+  const length = t('leave.days', { count: countDays(request) })
+  const [title, ...details] = [leadsCrew && name, dates, request.type, length].filter(Boolean)
   const labelOf = (action) => t('leave.actionLabel', { action, name, dates })
 
   return (

@@ -24,7 +24,13 @@ export function TypeField ({ value, error, onChange }) {
 
   return (
     <>
-      <AditPickerField label={label} value={value} placeholder={t('leave.choose')} error={error} onPress={() => setIsOpen(true)} />
+      <AditPickerField
+        label={label}
+        value={value}
+        placeholder={t('leave.choose')}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <AditDialog title={label} actions={<AditButton label={t('common.cancel')} onPress={close} />} onDismiss={close}>
           {types.length === 0 && <AditText color='quiet'>{t('leave.noTypes')}</AditText>}

@@ -11,6 +11,7 @@ import { SPACE } from '../../../styles'
 import { AditButton, AditRow, AditStatus, AditText } from '../../../ui'
 import { SYNC_STATE_LOOKS } from '../../components/SyncStateStatus'
 import { useMomentText } from '../../hooks/useMomentText'
+import { useRefusalText } from '../../hooks/useRefusalText'
 
 function selectNameIn (state, record) {
   return record.name ?? ((record.employeeId || record.visitId) && selectPerson(state, record).name)
@@ -19,7 +20,8 @@ function selectNameIn (state, record) {
 export function QueueRow ({ post, onDiscard }) {
   const { t } = useTranslation()
   const momentText = useMomentText()
-  const { route, record, error } = post
+  const { route, record } = post
+  const refusal = useRefusalText(post.error)
   const name = useSelector((state) => selectNameIn(state, record))
   const tunnelName = useSelector((state) => selectTunnel(state, record.tunnelId)?.name)
   const mayDiscard = useSelector((state) => selectMayDiscard(state, post))
@@ -32,7 +34,7 @@ export function QueueRow ({ post, onDiscard }) {
   return (
     <AditRow title={subject} detail={joinDetails(what, name && tunnelName, when && momentText(when))}>
       <AditStatus {...SYNC_STATE_LOOKS[post.state]} label={t(`sync.${post.state}State`)} />
-      {error && <AditText variant='detail'>{error.message ?? t(`sync.errors.${error.code}`, error)}</AditText>}
+      {Boolean(refusal) && <AditText variant='detail'>{refusal}</AditText>}
       {mayDiscard && onDiscard && (
         <AditButton
           icon='delete-outline'

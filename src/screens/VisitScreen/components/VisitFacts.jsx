@@ -19,7 +19,8 @@ export function VisitFacts ({ visit }) {
   const { t } = useTranslation()
   const momentText = useMomentText()
   const names = useSelector((state) => selectNamesIn(state, visit), shallowEqual)
-  const actText = (moment, name, byKey = 'visitors.by') => moment && joinDetails(momentText(moment), name && t(byKey, { name }))
+  const actText = (moment, name, byKey = 'visitors.by') =>
+    moment && joinDetails(momentText(moment), name && t(byKey, { name }))
 
   const facts = {
     host: names.host,

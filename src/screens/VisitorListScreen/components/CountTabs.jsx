@@ -46,6 +46,12 @@ const styles = StyleSheet.create({
   chosen: { borderBottomColor: colors.amber },
   content: { justifyContent: 'center', gap: SPACE, padding: SPACE / 2, paddingTop: SPACE },
   stacked: { flexDirection: 'column', gap: 0, paddingTop: 0 },
-  count: { minWidth: 4 * SPACE, alignItems: 'center', paddingHorizontal: SPACE, borderRadius: CORNER, backgroundColor: colors.raised },
+  count: {
+    minWidth: 4 * SPACE,
+    alignItems: 'center',
+    paddingHorizontal: SPACE,
+    borderRadius: CORNER,
+    backgroundColor: colors.raised
+  },
   redCount: { backgroundColor: colors.redFill }
 })

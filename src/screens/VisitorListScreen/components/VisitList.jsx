@@ -13,15 +13,15 @@ export function VisitList ({ visits, query, whenEmpty, onOpen, onSignOut }) {
   const found = useMemo(() => query ? createNameSearch(visits, textOf)(query) : visits, [visits, query])
 
   const empty = visits.length > 0
-    ? <AditEmptyState icon='account-search' title={t('common.roster.nobodyFound')} detail={t('visitors.nobodyFoundAdvice')} />
-    : <AditEmptyState icon='boom-gate' title={t(`visitors.${whenEmpty}`)} detail={t(`visitors.${whenEmpty}Detail`)} />
+    ? { icon: 'account-search', title: t('common.roster.nobodyFound'), detail: t('visitors.nobodyFoundAdvice') }
+    : { icon: 'boom-gate', title: t(`visitors.${whenEmpty}`), detail: t(`visitors.${whenEmpty}Detail`) }
 
   return (
     <AditList
       data={found}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <VisitRow visit={item} onOpen={onOpen} onSignOut={onSignOut} />}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={<AditEmptyState {...empty} />}
     />
   )
 }

@@ -21,7 +21,10 @@ export function SignatureField ({ error, onChange, onDrawingChange }) {
 
   // The field never shrinks. If it did when the first stroke ends an error, the pad would slide under the pen.
   return (
-    <View style={[styles.field, { minHeight }]} onLayout={(event) => setMinHeight(Math.floor(event.nativeEvent.layout.height))}>
+    <View
+      style={[styles.field, { minHeight }]}
+      onLayout={(event) => setMinHeight(Math.floor(event.nativeEvent.layout.height))}
+    >
       <AditField label={t('visitors.signature')} error={error}>
         <View style={[styles.paper, error && styles.wrong]}>
           <SignaturePad
