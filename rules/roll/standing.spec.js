@@ -131,7 +131,8 @@ describe('going back in with the direction on Out is not hidden by', () => {
   it('a misdated In that makes the real Out before it look suspect', () => {
     const firstTrip = [punchIn(ana, '05:50'), punchOut(ana, '11:00')]
     const misdated = punchIn(ana, '07:20', IN_DOUBT)
-    const records = [...firstTrip, misdated, punchOut(ana, '13:20', having(misdated)), punchOut(ana, '13:30')]
+    const realOut = punchOut(ana, '13:20', having(misdated))
+    const records = [...firstTrip, misdated, realOut, punchOut(ana, '13:30', having(misdated, realOut))]
 
     expect(namesOn(records)).toEqual(UNACCOUNTED)
   })
