@@ -16,10 +16,14 @@ const selectIdsOnLeave = createSelector(
     .map(({ employeeId }) => employeeId))
 )
 
-const idsListedIn = weakMapMemoize((...standingsOfEachTunnel) =>
-  new Set(standingsOfEachTunnel.flat().filter(({ list }) => list).map(({ personId }) => personId)))
+const membersListedIn = weakMapMemoize((members, ...standingsOfEachTunnel) => {
+  const memberIds = new Set(members.map(({ id }) => id))
+  const isListedMember = ({ list, personId }) => list && memberIds.has(personId)
+  return new Set(standingsOfEachTunnel.flatMap((standings) => standings.filter(isListedMember)).map(({ personId }) => personId))
+})
 
-const selectIdsOnRolls = (state) => idsListedIn(...selectSiteTunnels(state).map(({ id }) => selectStandings(state, id)))
+const selectIdsOnRolls = (state) =>
+  membersListedIn(selectCrewMembers(state), ...selectSiteTunnels(state).map(({ id }) => selectStandings(state, id)))
 
 /** The account's crews as three lists of employees. Whoever is on any tunnel's roll is `in`, even if on leave. */
 export const selectCrewProgress = createSelector(
