@@ -109,7 +109,7 @@ describe('a call-out with no signal', () => {
   })
 
   it('stops the alarm on the other handset too', async () => {
-    await portal.app.getByText('Stop the blast').waitFor({ state: 'detached' })
+    await portal.app.getByText('Stop the blast', { exact: true }).waitFor({ state: 'detached' })
   })
 
   it('shows the clear as contested', async () => {
