@@ -13,8 +13,8 @@ export function DateTimePicker ({ mode, value, title, confirmLabel, cancelLabel,
 
   const actions = (
     <>
-      <AditButton main label={confirmLabel} onPress={() => onPick(shown)} />
       <AditButton label={cancelLabel} onPress={() => onCancel()} />
+      <AditButton main label={confirmLabel} onPress={() => onPick(shown)} />
     </>
   )
 

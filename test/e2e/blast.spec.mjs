@@ -6,9 +6,6 @@ import { openHandset, startStack } from './support/index.mjs'
 
 const PORTRAITS = { portrait1: 'Eileen Coetzee', portrait2: 'Grace Harper' }
 
-const tap = (handset, name, role = 'button') => handset.app.getByRole(role, { name }).click()
-const sees = (handset, text) => handset.app.getByText(text).filter({ visible: true }).waitFor()
-
 let stack
 
 before(async () => { stack = await startStack() })
@@ -26,63 +23,63 @@ describe('from enrolment to a cleared tunnel, with the real server and the real 
   after(() => Promise.all([supervisor?.page.close(), superintendent?.page.close()]))
 
   it('a supervisor enrols both portraits in flight mode', async () => {
-    await tap(supervisor, /^Enrolment/)
+    await supervisor.tap(/^Enrolment/)
 
     for (const [camera, name] of Object.entries(PORTRAITS)) {
       await supervisor.set({ camera })
       await supervisor.app.getByRole('searchbox').fill(name)
-      await tap(supervisor, name)
-      await tap(supervisor, /agrees/, 'checkbox')
-      await tap(supervisor, 'Start the camera')
+      await supervisor.tap(name)
+      await supervisor.tap(/agrees/, 'checkbox')
+      await supervisor.tap('Start the camera')
       await supervisor.button('Save').click()
-      await sees(supervisor, `Face saved for ${name}`)
+      await supervisor.sees(`Face saved for ${name}`)
     }
     await supervisor.button('Back').click()
   })
 
   it('and clocks both In', async () => {
     await supervisor.set({ camera: 'nobody' })
-    await tap(supervisor, /^Clock/)
-    await tap(supervisor, /^Tunnel A/)
+    await supervisor.tap(/^Clock/)
+    await supervisor.tap(/^Tunnel A/)
 
     for (const [camera, name] of Object.entries(PORTRAITS)) {
       await supervisor.set({ camera })
       await supervisor.button(`This is not ${name}`).waitFor()
       await supervisor.set({ camera: 'nobody' })
-      await tap(supervisor, 'Confirm In')
-      await sees(supervisor, `${name} · In`)
+      await supervisor.tap('Confirm In')
+      await supervisor.sees(`${name} · In`)
     }
   })
 
   it('after a reload both punches are still pending', async () => {
     await supervisor.reload()
 
-    await tap(supervisor, /^Sync queue/)
+    await supervisor.tap(/^Sync queue/)
 
-    await sees(supervisor, 'Offline · 4 pending')
+    await supervisor.sees('Offline · 4 pending')
     await supervisor.app.getByText('In punch · Tunnel A').nth(1).waitFor()
   })
 
   it('the queue empties when signal returns', async () => {
     await supervisor.set({ flightMode: false })
 
-    await sees(supervisor, 'Online · 0 pending')
+    await supervisor.sees('Online · 0 pending')
   })
 
   it('on a second handset the superintendent starts a call-out and sees Inside 2', async () => {
     superintendent = await openHandset(stack)
     await superintendent.signIn(1001)
 
-    await tap(superintendent, /^Call-outs/)
-    await tap(superintendent, 'Start call-out: Tunnel A')
+    await superintendent.tap(/^Call-outs/)
+    await superintendent.tap('Start call-out: Tunnel A')
 
     await superintendent.button('Inside 2').waitFor()
   })
 
   it('marks one out by face', async () => {
     await superintendent.set({ camera: 'portrait1' })
-    await tap(superintendent, 'Mark out by face')
-    await tap(superintendent, 'Confirm out')
+    await superintendent.tap('Mark out by face')
+    await superintendent.tap('Confirm out')
     await superintendent.button('Back').click()
 
     await superintendent.button('Inside 1').waitFor()
@@ -90,17 +87,17 @@ describe('from enrolment to a cleared tunnel, with the real server and the real 
   })
 
   it('marks the other out by tap, and clears the tunnel', async () => {
-    await tap(superintendent, 'Mark out: Grace Harper')
-    await tap(superintendent, 'Clear tunnel')
-    await tap(superintendent, 'Confirm clear')
+    await superintendent.tap('Mark out: Grace Harper')
+    await superintendent.tap('Clear tunnel')
+    await superintendent.tap('Confirm clear')
 
-    await sees(superintendent, /^Cleared .* by Thandi Mokoena/)
+    await superintendent.sees(/^Cleared .* by Thandi Mokoena/)
   })
 
   it('the supervisor\'s handset learns that the tunnel is closed', async () => {
     await supervisor.reload()
 
-    await sees(supervisor, 'Tunnel A is closed')
+    await supervisor.sees('Tunnel A is closed')
   })
 
   it('PostgreSQL holds each record once', async () => {
@@ -137,8 +134,8 @@ describe('a roll that is longer than the screen', () => {
   before(async () => {
     handset = await openHandset(stack)
     await handset.signIn(1002)
-    await tap(handset, /^Call-outs/)
-    await tap(handset, 'Start call-out: Tunnel B')
+    await handset.tap(/^Call-outs/)
+    await handset.tap('Start call-out: Tunnel B')
   })
 
   it('marks out one person for three taps on one spot, and moves no other row', async () => {
@@ -156,7 +153,7 @@ describe('a roll that is longer than the screen', () => {
     const heading = handset.app.getByRole('heading', { name: 'Unaccounted' })
     expect(await heading.count()).toBe(0)
 
-    await tap(handset, 'Unaccounted 1')
+    await handset.tap('Unaccounted 1')
 
     await heading.waitFor()
   })

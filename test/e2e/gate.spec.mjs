@@ -18,8 +18,6 @@ describe('a visitor comes in at one gate and leaves by the other', () => {
       round(extract(epoch from expected_out_at - in_at) / 3600)::int as hours
     from visits where name = ${NAME}`)
 
-  const tap = (gate, name, role = 'button') => gate.app.getByRole(role, { name }).click()
-
   // The return of signal makes a handset sync at once.
   async function withNoSignal (gate, work) {
     await gate.set({ flightMode: true })
@@ -37,10 +35,10 @@ describe('a visitor comes in at one gate and leaves by the other', () => {
   after(() => stack?.stop())
 
   it('does not take a dot for a signature', async () => {
-    await tap(mainGate, /^Visitor sign-in/)
+    await mainGate.tap(/^Visitor sign-in/)
     await mainGate.field('Name').fill(NAME)
     await mainGate.field('Company').fill('Highveld Explosives')
-    await tap(mainGate, '2 h', 'radio')
+    await mainGate.tap('2 h', 'radio')
     await mainGate.draw([[0.5, 0.5]])
 
     await mainGate.button('Sign in').click()
@@ -66,9 +64,9 @@ describe('a visitor comes in at one gate and leaves by the other', () => {
   it('signs the visitor in with no signal, and uploads the visit when it returns', async () => {
     const waiting = mainGate.app.getByText('Waiting to upload')
     await mainGate.draw()
-    await tap(mainGate, /^Host/)
+    await mainGate.tap(/^Host/)
     await mainGate.app.getByRole('searchbox').fill('munoz')
-    await tap(mainGate, /^Inés Muñoz/)
+    await mainGate.tap(/^Inés Muñoz/)
 
     await withNoSignal(mainGate, async () => {
       await mainGate.button('Sign in').click()
@@ -80,10 +78,10 @@ describe('a visitor comes in at one gate and leaves by the other', () => {
   })
 
   it('shows the signature at the other gate', async () => {
-    await tap(backGate, /^Visitors/)
+    await backGate.tap(/^Visitors/)
     await withNoSignal(backGate)
 
-    await tap(backGate, new RegExp(`^${NAME}`))
+    await backGate.tap(new RegExp(`^${NAME}`))
 
     const ink = await backGate.app.getByRole('img', { name: `Signature of ${NAME}` }).locator('path').boundingBox()
     expect(ink.width).toBeGreaterThan(100)
@@ -91,7 +89,7 @@ describe('a visitor comes in at one gate and leaves by the other', () => {
 
   it('extends the stay and signs the visitor out there', async () => {
     await backGate.button('Extend the stay').click()
-    await tap(backGate, '+1 h', 'radio')
+    await backGate.tap('+1 h', 'radio')
     await backGate.button('Extend').click()
     await backGate.button(`Sign out ${NAME}`).click()
     await backGate.button('Yes, sign out').click()

@@ -4,88 +4,85 @@ import { expect } from 'expect'
 import { sql } from '../../server/database/index.js'
 import { openHandset, startStack } from './support/index.mjs'
 
-const tap = (handset, name, role = 'button') => handset.app.getByRole(role, { name }).click()
-const sees = (handset, text) => handset.app.getByText(text).filter({ visible: true }).waitFor()
-
 // One story: each step goes on from where the last one stopped.
 describe('a call-out with no signal', () => {
   let stack, portal, superintendent
 
   async function seeGoingIn (name) {
-    await tap(portal, 'Pick name')
+    await portal.tap('Pick name')
     await portal.app.getByRole('searchbox').fill(name)
-    await tap(portal, name)
-    await tap(portal, 'Seen going in')
-    await sees(portal, `${name} · Seen going in`)
+    await portal.tap(name)
+    await portal.tap('Seen going in')
+    await portal.sees(`${name} · Seen going in`)
   }
 
   before(async () => {
     stack = await startStack()
     portal = await openHandset(stack, { width: 320 })
     await portal.signIn(2001)
-    await sees(portal, 'Online')
+    await portal.sees('Online')
     superintendent = await openHandset(stack)
     await superintendent.signIn(1001)
-    await sees(superintendent, 'Online')
+    await superintendent.sees('Online')
 
     for (const handset of [portal, superintendent]) await handset.set({ flightMode: true })
   })
   after(() => stack?.stop())
 
   it('at first misses a name that only the portal\'s handset holds', async () => {
-    await tap(portal, /^Clock/)
-    await tap(portal, /^Tunnel A/)
+    await portal.tap(/^Clock/)
+    await portal.tap(/^Tunnel A/)
     await seeGoingIn('Ana Ruvo')
 
-    await tap(superintendent, /^Call-outs/)
-    await tap(superintendent, 'Start call-out: Tunnel A')
+    await superintendent.tap(/^Call-outs/)
+    await superintendent.tap('Start call-out: Tunnel A')
 
     await superintendent.button('Unaccounted 0').waitFor()
-    await sees(superintendent, 'Offline roll – may miss punches from other handsets')
+    await superintendent.sees('Offline roll – may miss punches from other handsets')
   })
 
   it('refuses the code of another tunnel', async () => {
     await portal.button('Back').click()
-    await tap(portal, /^Call-outs/)
-    await tap(portal, 'Hand-over: Tunnel B')
+    await portal.tap(/^Call-outs/)
+    await portal.tap('Hand-over: Tunnel B')
 
     await superintendent.button('Back').click()
-    await tap(superintendent, 'Hand-over: Tunnel A')
+    await superintendent.tap('Hand-over: Tunnel A')
 
-    await sees(superintendent, 'That code is for Tunnel B')
+    await superintendent.sees('That code is for Tunnel B')
   })
 
   it('reads a whole shift from the full codes of a small screen, as they cycle', async () => {
-    await sees(portal, /^Code \d of [3-9]$/)
+    await portal.sees(/^Code \d of [3-9]$/)
 
     await superintendent.button('Back').click()
-    await tap(superintendent, 'Hand-over: Tunnel B')
-    await tap(superintendent, 'Scan', 'radio')
+    await superintendent.tap('Hand-over: Tunnel B')
+    await superintendent.tap('Scan', 'radio')
 
-    await sees(superintendent, new RegExp(`^${portal.name} .* is heard$`))
+    await superintendent.sees(new RegExp(`^${portal.name} .* is heard$`))
   })
 
   it('gains the name from the pixels of the portal\'s code', async () => {
     for (const handset of [portal, superintendent]) {
       await handset.button('Back').click()
-      await tap(handset, 'Hand-over: Tunnel A')
+      await handset.tap('Hand-over: Tunnel A')
     }
-    await sees(superintendent, '1 new name on the roll')
+    await superintendent.sees('1 new name on the roll')
 
     await superintendent.button('Back').click()
-    await tap(superintendent, 'Open the roll: Tunnel A')
+    await superintendent.tap('Open the roll: Tunnel A')
 
     expect(await superintendent.button('Mark out: Ana Ruvo').textContent()).toMatch(/Face not recognised.*by Sipho Dube/)
   })
 
   it('is cleared over someone who went in after the scan', async () => {
     await portal.reload()
-    await tap(portal, /^Clock/)
+    await portal.tap(/^Clock/)
     await seeGoingIn('Grace Harper')
 
-    for (const name of ['Mark out: Ana Ruvo', 'Clear tunnel', 'Confirm clear']) await tap(superintendent, name)
+    for (const name of ['Mark out: Ana Ruvo', 'Clear tunnel', 'Confirm clear']) await superintendent.tap(name)
 
-    await sees(superintendent, 'Not uploaded yet')
+    await superintendent.sees('Not uploaded yet')
   })
 
   it('rings the server\'s alarm on both handsets when signal returns, with her name alone', async () => {
@@ -113,7 +110,7 @@ describe('a call-out with no signal', () => {
   })
 
   it('shows the clear as contested', async () => {
-    await sees(superintendent, /^Contested/)
+    await superintendent.sees(/^Contested/)
   })
 
   it('leaves one row on the server for the entry that was handed over', async () => {

@@ -25,17 +25,16 @@ describe('leave is filed in Perth and in Lima, and decided in the console', () =
   }
 
   async function fileWithNoSignal (phone, reason) {
-    const tap = (name) => phone.app.getByRole('button', { name }).click()
     const waiting = phone.app.getByText('Waiting to upload')
     await phone.set({ flightMode: true })
-    await tap(/^Leave type/)
+    await phone.tap(/^Leave type/)
     await phone.app.getByRole('radio', { name: 'Annual' }).click()
-    await tap(/^Start date/)
+    await phone.tap(/^Start date/)
     await phone.pick(`${YEAR}-03-03`)
-    await tap(/^End date/)
+    await phone.tap(/^End date/)
     await phone.pick(`${YEAR}-03-05`)
     await phone.field('Reason (optional)').fill(reason)
-    await tap('File the request')
+    await phone.tap('File the request')
     await waiting.waitFor()
     await phone.set({ flightMode: false })
     await waiting.waitFor({ state: 'detached' })

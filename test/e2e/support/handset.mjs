@@ -44,6 +44,9 @@ export async function openHandset ({ context, previewAddress, serverAddress }, c
     field,
     ...controls,
 
+    tap: (name, role = 'button') => app.getByRole(role, { name }).click(),
+    sees: (text) => app.getByText(text).filter({ visible: true }).waitFor(),
+
     /** From Server setup or Sign-in, to Home. */
     async signIn (employeeNumber, password = PASSWORD) {
       await field('Server address').or(field('Employee number')).waitFor()
