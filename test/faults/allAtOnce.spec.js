@@ -9,7 +9,7 @@ let servers
 before(async () => { servers = await startServers(2) })
 after(() => servers.stop())
 
-it('loses and doubles nothing while four handsets and two servers meet faults of every kind', async () => {
+it('loses and doubles nothing while four handsets and two servers meet the long run\'s faults', async () => {
   const shifts = { seed: 0, crewCount: 4, crewSize: 40, stretchLength: 25 }
 
   const { findings, struck } = await runShifts(servers, shifts)
