@@ -11,7 +11,8 @@ const RECENTLY = sql`(now() - make_interval(secs => ${HANDSET_KEEPS_MS / SECOND}
 const atOwnSite = ({ account }) => sql`site_id = any(${account.siteIds})`
 const inOwnTunnel = (session) => sql`tunnel_id = any(array(select id from tunnels where ${atOwnSite(session)}))`
 
-const isNeededByARoll = (session) => sql`needed_until >= (
+// The upper end excludes nothing. Without it PostgreSQL expects a third of all history, and reads the whole table.
+const isNeededByARoll = (session) => sql`needed_until <= 'infinity' and needed_until >= (
   select least(${RECENTLY}, min(started_at)) from call_outs
   where ${inOwnTunnel(session)} and state = 'open' and merged_into is null)`
 
