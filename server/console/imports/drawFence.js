@@ -1,6 +1,6 @@
-import {
-  areaInWords, areaOf, boxAround, centreOf, lengthInWords, offsetFrom, placeInFigures, placeInWords
-} from '../../imports/index.js'
+import { flatMapAround } from '@adit/rules'
+
+import { areaInWords, areaOf, boxAround, centreOf, lengthInWords, placeInFigures, placeInWords } from '../../imports/index.js'
 
 const WIDTH = 400
 const HEIGHT = 300
@@ -21,7 +21,7 @@ export function drawFence (corners) {
   const scale = Math.min((WIDTH - 2 * MARGIN) / widthM, (HEIGHT - 2 * MARGIN) / heightM)
 
   function spotOf (place, outwards = 0) {
-    const { east, north } = offsetFrom(middle, place)
+    const { east, north } = flatMapAround(middle)(place)
     const stretch = scale + outwards / (Math.hypot(east, north) || Infinity)
     return { x: (WIDTH / 2 + east * stretch).toFixed(1), y: (HEIGHT / 2 - north * stretch).toFixed(1) }
   }

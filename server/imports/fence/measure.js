@@ -1,10 +1,9 @@
-import { fencePolygon } from '@adit/rules'
+import { fencePolygon, flatMapAround } from '@adit/rules'
 import { area } from '@turf/area'
 import { centroid } from '@turf/centroid'
 
 import { plural } from '../../console/format.js'
 
-const METRES_PER_DEGREE = 111_195
 const M2_PER_HECTARE = 10_000
 const M2_PER_KM2 = 1_000_000
 
@@ -19,14 +18,8 @@ export function centreOf (corners) {
 
 export const areaOf = (corners) => area(fencePolygon(corners))
 
-/** Metres east and north of `origin`, on a flat map: good enough to draw a mine, or to tell near from far. */
-export const offsetFrom = (origin, { lat, lng }) => ({
-  east: (lng - origin.lng) * METRES_PER_DEGREE * Math.cos(origin.lat * Math.PI / 180),
-  north: (lat - origin.lat) * METRES_PER_DEGREE
-})
-
 export function metresBetween (one, other) {
-  const { east, north } = offsetFrom(one, other)
+  const { east, north } = flatMapAround(one)(other)
   return Math.hypot(east, north)
 }
 
@@ -35,7 +28,7 @@ export function boxAround (corners) {
   const edge = (pick) => ({ lat: pick(...corners.map(({ lat }) => lat)), lng: pick(...corners.map(({ lng }) => lng)) })
   const [southWest, northEast] = [edge(Math.min), edge(Math.max)]
   const middle = { lat: (southWest.lat + northEast.lat) / 2, lng: (southWest.lng + northEast.lng) / 2 }
-  const { east, north } = offsetFrom(middle, northEast)
+  const { east, north } = flatMapAround(middle)(northEast)
   return { middle, widthM: 2 * east, heightM: 2 * north }
 }
 
