@@ -1,4 +1,4 @@
-import { standingsIn } from '@adit/rules'
+import { groupBy, standingsIn } from '@adit/rules'
 import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { recordsInShard, selectShards } from '../records'
@@ -11,21 +11,29 @@ const NEVER_SEEN = { list: null, openEntries: [], entries: [], exits: [] }
 const selectShardsOfEachRoute = (state) => ROUTES.map((route) => selectShards(state, route))
 
 // A person's records share a shard, so a new record sends only that shard's few people through the rule again.
-const standingsInShard = weakMapMemoize((tunnelId, ...shardOfEachRoute) => standingsIn(tunnelId,
-  ROUTES.flatMap((route, index) => recordsInShard(shardOfEachRoute[index], route).map((record) => ({ route, record })))))
+const standingsByTunnel = weakMapMemoize((...shardOfEachRoute) => {
+  const itemsAt = (route) => recordsInShard(shardOfEachRoute[ROUTES.indexOf(route)], route).map((record) => ({ route, record }))
+  const visits = itemsAt('visits')
+  const itemsByTunnel = groupBy(ROLL_ROUTES.flatMap(itemsAt), ({ record }) => record.tunnelId)
+  return new Map([...itemsByTunnel].map(([tunnelId, items]) => [tunnelId, standingsIn(tunnelId, items.concat(visits))]))
+})
 
-const standingsAt = (tunnelId, shardsOfEachRoute, index) =>
-  standingsInShard(tunnelId, ...shardsOfEachRoute.map((shards) => shards[index]))
+const standingsAt = (shardsOfEachRoute, index) => standingsByTunnel(...shardsOfEachRoute.map((shards) => shards[index]))
 
-const standingsInTunnel = weakMapMemoize((tunnelId, ...shardsOfEachRoute) =>
-  NO_SHARDS.flatMap((_, index) => standingsAt(tunnelId, shardsOfEachRoute, index)))
+const standingsOfEachShard = weakMapMemoize((...shardsOfEachRoute) =>
+  NO_SHARDS.map((_, index) => standingsAt(shardsOfEachRoute, index)))
 
-export const selectStandings = (state, tunnelId) => standingsInTunnel(tunnelId, ...selectShardsOfEachRoute(state))
+// With no JIT, concat is many times quicker than flatMap.
+const standingsInTunnel = weakMapMemoize((ofEachShard, tunnelId) =>
+  [].concat(...ofEachShard.map((byTunnel) => byTunnel.get(tunnelId) ?? [])))
+
+export const selectStandings = (state, tunnelId) =>
+  standingsInTunnel(standingsOfEachShard(...selectShardsOfEachRoute(state)), tunnelId)
 
 /** One person's standing in one tunnel. Its `list` is 'inside', 'unaccounted' or null. */
 export const selectStanding = (state, tunnelId, personId) =>
-  standingsAt(tunnelId, selectShardsOfEachRoute(state), shardIndexOf(personId))
-    .find((standing) => standing.personId === personId) ?? NEVER_SEEN
+  standingsAt(selectShardsOfEachRoute(state), shardIndexOf(personId)).get(tunnelId)
+    ?.find((standing) => standing.personId === personId) ?? NEVER_SEEN
 
 /** What an exit made now lists in `closes`. */
 export const selectOpenEntryIds = (state, tunnelId, personId) =>
