@@ -71,6 +71,14 @@ describe('dropping the finished trips of any records', () => {
     }), SEEDED)
   })
 
+  it('never changes the roll, whichever of them are kept', () => {
+    fc.assert(fc.property(anyRecords, fc.infiniteStream(fc.boolean()), (records, tosses) => {
+      const some = finishedTrips(TUNNEL, records, Infinity).filter(() => tosses.next().value)
+
+      expect(whoIsListed(without(records, some))).toEqual(whoIsListed(records))
+    }), SEEDED)
+  })
+
   it('never changes the roll once newer records have come', () => {
     fc.assert(fc.property(anyRecords, fc.nat(15), (records, heldCount) => {
       const line = Math.min(...records.slice(heldCount).map(({ record }) => timeOfRecord(record))) - LONGEST_SHIFT_MS

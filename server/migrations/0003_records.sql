@@ -67,6 +67,10 @@ create index on call_outs (merged_into);
 
 -- In the next three tables, needed_until is the end of the trip underground that the record belongs to, and
 -- 'infinity' until that trip is finished and a day old. See roll/settle.js.
+-- is_in_long_trip marks the few records that are over a day older than the end of their trip. See roll/movements.js.
+
+create function is_long_before(trip_end timestamptz, made_at timestamptz) returns boolean language sql immutable
+  return nullif(trip_end, 'infinity') - made_at > interval '24 hours';
 
 create table punches (
   like record including all,
@@ -86,11 +90,13 @@ create table punches (
   captured_by uuid not null references accounts,
   closes uuid[],
   needed_until timestamptz not null default 'infinity',
+  is_in_long_trip boolean generated always as (is_long_before(needed_until, least(at, received_at))) stored,
   check (roll_entry_id is null or direction = 'out')
 );
 create index on punches (employee_id, at);
 create index on punches (employee_id, tunnel_id, at);
 create index on punches (tunnel_id, needed_until);
+create index on punches (tunnel_id, needed_until) where is_in_long_trip;
 
 create table sightings (
   like record including all,
@@ -104,10 +110,12 @@ create table sightings (
   captured_by uuid not null references accounts,
   closes uuid[],
   needed_until timestamptz not null default 'infinity',
+  is_in_long_trip boolean generated always as (is_long_before(needed_until, least(at, received_at))) stored,
   check (num_nonnulls(employee_id, visit_id) = 1)
 );
 create index on sightings (employee_id, at);
 create index on sightings (tunnel_id, needed_until);
+create index on sightings (tunnel_id, needed_until) where is_in_long_trip;
 
 create table roll_entries (
   like record including all,
@@ -122,11 +130,13 @@ create table roll_entries (
   undone_by uuid references accounts,
   closes uuid[],
   needed_until timestamptz not null default 'infinity',
+  is_in_long_trip boolean generated always as (is_long_before(needed_until, least(out_at, received_at))) stored,
   check (num_nonnulls(employee_id, visit_id) = 1),
   check ((undone_at is null) = (undone_by is null))
 );
 create index on roll_entries (call_out_id);
 create index on roll_entries (tunnel_id, needed_until);
+create index on roll_entries (tunnel_id, needed_until) where is_in_long_trip;
 
 create table leave_requests (
   like record including all,

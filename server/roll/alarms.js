@@ -5,7 +5,7 @@ import { Refusal } from '../http/Refusal.js'
 import { fields, instant, listOf, oneOf, uuid } from '../http/schemas.js'
 import { defineKind } from '../records/defineKind.js'
 import { tunnelLockKey } from './callOuts.js'
-import { readMovements } from './movements.js'
+import { narrowingOf, readMovements } from './movements.js'
 import { namedRow, withNames } from './names.js'
 
 /** Only the server raises an alarm. A handset posts one to acknowledge it. */
@@ -46,16 +46,13 @@ async function raise (tx, callOut, kind, rows) {
   await tx.row(insertInto('alarms', Object.keys(alarm), [alarm]))
 }
 
-/** Contests a clear, and raises what alarms are due, for `personIds` or for everyone. Running it again adds nothing. */
-export async function checkClear (db, callOut, personIds) {
-  const { tunnelId, clearedAt } = callOut
-  const items = await readMovements(db, { tunnelId, since: clearedAt, until: rollEndTime(callOut), personIds })
+async function checkClear (db, callOut, items) {
   const inside = insideAtClear(callOut, items)
   const entered = enteredWhileClosed(callOut, items)
   if (inside.length === 0 && entered.length === 0) return
 
   await db.transaction(async (tx) => {
-    await lock(tx, tunnelLockKey(tunnelId))
+    await lock(tx, tunnelLockKey(callOut.tunnelId))
     const raised = await readRaised(tx, callOut)
 
     // A new name gets an alarm of its own. Added to an earlier one, it could be acknowledged by someone who never saw it.
@@ -67,4 +64,14 @@ export async function checkClear (db, callOut, personIds) {
       await tx.row(sql`update call_outs set contested = true where ${callOut.id} in (id, merged_into) and not contested`)
     }
   })
+}
+
+/** Contests one tunnel's `clears`, and raises what alarms are due, for `personIds` or for everyone. Twice adds nothing. */
+export async function checkClears (db, clears, personIds) {
+  if (clears.length === 0) return
+  const [since] = clears.map(({ clearedAt }) => clearedAt).sort()
+  const until = Math.max(...clears.map(rollEndTime))
+  const itemsBetween = narrowingOf(await readMovements(db, { tunnelId: clears[0].tunnelId, since, until, personIds }))
+
+  for (const clear of clears) await checkClear(db, clear, itemsBetween(Date.parse(clear.clearedAt), rollEndTime(clear)))
 }

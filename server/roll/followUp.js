@@ -1,7 +1,7 @@
 import { groupBy, MOVEMENT_ROUTES, personIdOf, timeOfRecord, toInstant } from '@adit/rules'
 
 import { sql } from '../database/index.js'
-import { checkClear } from './alarms.js'
+import { checkClears } from './alarms.js'
 import { ranPast, readCallOuts } from './callOuts.js'
 import { resettle } from './settle.js'
 
@@ -14,14 +14,27 @@ function earliestTimeOf ({ record, session: { nothingWaitingAt } }) {
   return Math.max(timeOfRecord(record), isBounded ? Date.parse(nothingWaitingAt) : -Infinity)
 }
 
-async function followUpMovements (db, tunnelId, items) {
-  const people = [...groupBy(items, ({ record }) => personIdOf(record))]
-    .map(([personId, own]) => ({ personId, time: Math.min(...own.map(earliestTimeOf)) }))
-  await resettle(db, tunnelId, people, items[0].session.now)
+const earliestOf = (times) => toInstant(Math.min(...times))
 
-  const since = toInstant(Math.min(...people.map(({ time }) => time)))
-  for (const clear of await readClears(db, sql`tunnel_id = ${tunnelId} and ${ranPast(since)}`)) {
-    await checkClear(db, clear, people.map(({ personId }) => personId))
+// A record made after a clear cannot contest it, and only the first to enter a closed tunnel raises an alarm.
+const mayBeAlarmedBy = (movements) => sql`
+  tunnel_id = any(${[...new Set(movements.map(({ tunnelId }) => tunnelId))]})
+  and ${ranPast(earliestOf(movements.map(({ time }) => time)))}
+  and (cleared_at >= ${earliestOf(movements.map(({ madeBy }) => madeBy))}
+    or not exists (select from alarms where call_out_id = call_outs.id and kind = 'enteredClosed'))`
+
+async function followUpMovements (db, items) {
+  const movements = items.map((item) => {
+    const { record } = item
+    const madeBy = Math.min(timeOfRecord(record), Date.parse(record.receivedAt))
+    return { id: record.id, tunnelId: record.tunnelId, personId: personIdOf(record), time: earliestTimeOf(item), madeBy }
+  })
+  const clears = await readClears(db, mayBeAlarmedBy(movements))
+
+  for (const [tunnelId, inTunnel] of groupBy(movements, ({ tunnelId }) => tunnelId)) {
+    await resettle(db, tunnelId, inTunnel, items[0].session.now)
+    const personIds = [...new Set(inTunnel.map(({ personId }) => personId))]
+    await checkClears(db, clears.filter((clear) => clear.tunnelId === tunnelId), personIds)
   }
 }
 
@@ -33,12 +46,10 @@ async function followUpMovements (db, tunnelId, items) {
  */
 export async function followUpRollRecords (db, items) {
   const movements = items.filter(({ route }) => MOVEMENT_ROUTES.includes(route))
-  for (const [tunnelId, inTunnel] of groupBy(movements, ({ record }) => record.tunnelId)) {
-    await followUpMovements(db, tunnelId, inTunnel)
-  }
+  if (movements.length > 0) await followUpMovements(db, movements)
 
   const callOutIds = items.filter(({ route }) => route === 'call-outs').map(({ record }) => record.id)
   if (callOutIds.length === 0) return
   const isPosted = sql`id in (select coalesce(merged_into, id) from call_outs where id = any(${callOutIds}))`
-  for (const clear of await readClears(db, isPosted)) await checkClear(db, clear)
+  for (const clear of await readClears(db, isPosted)) await checkClears(db, [clear])
 }

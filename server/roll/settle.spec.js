@@ -1,5 +1,5 @@
 import { after, beforeEach, describe, it } from 'node:test'
-import { groupBy, HOUR, standingsIn, toInstant } from '@adit/rules'
+import { finishedTrips, groupBy, HANDSET_KEEPS_MS, HOUR, standingsIn, toInstant } from '@adit/rules'
 import { expect } from 'expect'
 import fc from 'fast-check'
 
@@ -105,6 +105,23 @@ describe('a settled shift', () => {
     expect((await readOn()).idsAt('punches')).toContain(exit.id)
   })
 
+  it('is not sent again for a late shift of the day before', async () => {
+    const [entry] = await settledShift()
+    const readOn = await followFromNow(superintendent)
+    const dayBefore = (direction, time) => ({ route: 'punches', record: make.punch({ direction, at: at(time, { daysAgo: 8 }) }) })
+    await supervisor.post('/batch', { items: [dayBefore('in', '05:50'), dayBefore('out', '15:00')] })
+
+    expect((await readOn()).idsAt('punches')).not.toContain(entry.id)
+  })
+
+  it('is sent again whole with a copy of its In', async () => {
+    const [entry, exit] = await settledShift()
+    const readOn = await followFromNow(superintendent)
+    await store(supervisor, 'punches', entry)
+
+    expect((await readOn()).idsAt('punches')).toContain(exit.id)
+  })
+
   it('is opened again when the time of its Out is put in doubt', async () => {
     const [, exit] = await settledShift()
     await store(supervisor, 'punches', { ...exit, timeInDoubt: true })
@@ -120,6 +137,30 @@ describe('a settled shift', () => {
   })
 })
 
+describe('the clears of last week', () => {
+  function clearOf (daysAgo) {
+    const [startedAt, clearedAt, reopenedAt] = ['14:00', '14:25', '16:00'].map((time) => at(time, { daysAgo }))
+    return store(superintendent, 'call-outs', make.callOut({ startedAt, state: 'cleared', clearedAt, reopenedAt }))
+  }
+  const isContested = async ({ id }) => (await superintendent.get(`/call-outs/${id}/roll`)).body.callOut.contested
+
+  it('are contested by a settled trip that ended days later', async () => {
+    await clock('in', lastWeek('05:50'))
+    await store(supervisor, 'sightings', make.sighting({ direction: 'out', at: at('15:00', { daysAgo: 3 }) }))
+
+    expect(await isContested(await clearOf(7))).toBe(true)
+  })
+
+  it('are contested by a backlog only on the day that it has someone inside', async () => {
+    const clears = [await clearOf(7), await clearOf(6), await clearOf(5)]
+    const shiftUntil = (end, daysAgo) => [['in', '05:50'], ['out', end]]
+      .map(([direction, time]) => ({ route: 'punches', record: make.punch({ direction, at: at(time, { daysAgo }) }) }))
+    await supervisor.post('/batch', { items: [...shiftUntil('13:00', 7), ...shiftUntil('15:00', 6), ...shiftUntil('13:00', 5)] })
+
+    expect(await Promise.all(clears.map(isContested))).toEqual([false, true, false])
+  })
+})
+
 describe('whatever days of punches arrive, in whatever order', () => {
   const anyPunches = fc.uniqueArray(
     fc.record({ direction: fc.constantFrom('in', 'out'), hoursAgo: fc.integer({ min: 1, max: 100 }), batch: fc.nat(4) }),
@@ -129,16 +170,40 @@ describe('whatever days of punches arrive, in whatever order', () => {
     ({ route: 'punches', record: make.punch({ direction, at: toInstant(Date.parse(at('23:00')) - hoursAgo * HOUR) }) })
   const listFrom = (punches) => standingsIn(tunnel.id, punches.map((record) => ({ route: 'punches', record })))[0]?.list ?? null
 
+  async function upload (punches) {
+    const { body } = await supervisor.post('/batch', { items: punches.map(itemOf) })
+    return body.results.map((result) => result.body)
+  }
+
   it('the server and a new handset both have the roll that all the punches give', async () => {
     await fc.assert(fc.asyncProperty(anyPunches, async (punches) => {
       await moveToANewTunnel()
       const stored = []
-      for (const together of groupBy(punches, ({ batch }) => batch).values()) {
-        const { body } = await supervisor.post('/batch', { items: together.map(itemOf) })
-        stored.push(...body.results.map((result) => result.body))
-      }
+      for (const together of groupBy(punches, ({ batch }) => batch).values()) stored.push(...await upload(together))
 
       expect([await listOfAna(), listFrom(await punchesForANewHandset())]).toEqual([listFrom(stored), listFrom(stored)])
+    }), { seed: 2027, numRuns: 25 })
+  })
+
+  function pruned (punches) {
+    const trips = finishedTrips(tunnel.id, punches.map((record) => ({ route: 'punches', record })), Date.now() - HANDSET_KEEPS_MS)
+    return punches.filter(({ id }) => !trips.some(({ ids }) => ids.includes(id)))
+  }
+
+  it('so has a handset that follows the feed, and drops each trip as soon as it may', async () => {
+    const readOn = await followFromNow(superintendent)
+
+    await fc.assert(fc.asyncProperty(anyPunches, async (punches) => {
+      await moveToANewTunnel()
+      const stored = []
+      let held = []
+      for (const together of groupBy(punches, ({ batch }) => batch).values()) {
+        stored.push(...await upload(together))
+        const news = await readOn()
+        held = [...pruned(held).filter(({ id }) => !news.idsAt('punches').includes(id)), ...news.recordsAt('punches')]
+
+        expect(listFrom(held)).toBe(listFrom(stored))
+      }
     }), { seed: 2027, numRuns: 25 })
   })
 })
