@@ -1,5 +1,5 @@
 import { rollEndTime } from './callOuts.js'
-import { rowOfEntry, standingsIn } from './roll.js'
+import { rowOfEntry, standingsIn, wasMadeBy } from './roll.js'
 
 /** A row for each person whom the records place in the tunnel at the moment that it was cleared. */
 export function insideAtClear (callOut, items) {
@@ -12,9 +12,11 @@ export function insideAtClear (callOut, items) {
 export function enteredWhileClosed (callOut, items) {
   const closedFrom = Date.parse(callOut.clearedAt)
   const closedUntil = rollEndTime(callOut)
+  const isWhileClosed = (entry) => !wasMadeBy(entry, closedFrom) && entry.time < closedUntil
 
   return standingsIn(callOut.tunnelId, items)
-    .map(({ entries }) => entries.find(({ time }) => time > closedFrom && time < closedUntil))
+    .map(({ entries }) => entries.filter(isWhileClosed))
+    .map((entries) => entries.find(({ direction }) => direction === 'in') ?? entries[0])
     .filter(Boolean)
     .map(rowOfEntry)
 }

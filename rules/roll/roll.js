@@ -3,7 +3,7 @@ import { movementsIn, personIdOf } from './movements.js'
 import { LONGEST_SHIFT_MS, standingOf } from './standing.js'
 
 // A record that had reached the server by some moment was made by then, whatever its date says.
-const wasMadeBy = (movement, moment) => movement.time <= moment || Date.parse(movement.receivedAt) <= moment
+export const wasMadeBy = (movement, moment) => movement.time <= moment || Date.parse(movement.receivedAt) <= moment
 
 /** The standing of each person whom `items` ({ route, record }, in any order) mention in the tunnel. */
 export function standingsIn (tunnelId, items, asOf = Infinity) {

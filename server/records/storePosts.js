@@ -11,7 +11,7 @@ const storeAlone = (db, kind, upload, pass) => db.transaction(async (tx) => {
   await lock(tx, kind.lockKeyOf(upload.body).toLowerCase())
   await storeTogether(tx, kind, [upload], pass)
   const result = pass.results.get(upload)
-  if (!(result instanceof Refusal)) await kind.afterWrite?.(tx, result.body)
+  if (!(result instanceof Refusal)) await kind.afterWrite?.(tx, result.body, upload.body)
 })
 
 // Merging, a newer template or an alarm may have changed a record since it was written.

@@ -36,9 +36,14 @@ export const alarms = defineKind({
   }
 })
 
+// SQL. One alarm is enough when a whole crew walks in. But a suspect Out may be a real Out, so it does not use that one up.
+export const IS_FOR_THE_FIRST_IN = sql`(kind = 'enteredClosed' and people @? '$[*] ? (@.reason != "suspectOut")')`
+
 const readRaised = (db, callOut) => db.rows(sql`
-  select kind, people from alarms
+  select kind, people, ${IS_FOR_THE_FIRST_IN} as is_for_the_first_in from alarms
   where call_out_id in (select id from call_outs where id = ${callOut.id} or merged_into = ${callOut.id})`)
+
+const rowsIn = (raised, kind) => raised.filter((alarm) => alarm.kind === kind).flatMap(({ people }) => people)
 
 async function raise (tx, callOut, kind, rows) {
   if (rows.length === 0) return
@@ -56,9 +61,13 @@ async function checkClear (db, callOut, items) {
     const raised = await readRaised(tx, callOut)
 
     // A new name gets an alarm of its own. Added to an earlier one, it could be acknowledged by someone who never saw it.
-    const named = new Set(raised.filter(({ kind }) => kind === 'contested').flatMap(({ people }) => people.map(personIdOf)))
+    const named = new Set(rowsIn(raised, 'contested').map(personIdOf))
     await raise(tx, callOut, 'contested', inside.filter((row) => !named.has(personIdOf(row))))
-    if (!raised.some(({ kind }) => kind === 'enteredClosed')) await raise(tx, callOut, 'enteredClosed', entered)
+
+    if (!raised.some((alarm) => alarm.isForTheFirstIn)) {
+      const told = new Set(rowsIn(raised, 'enteredClosed').map(({ recordId }) => recordId))
+      await raise(tx, callOut, 'enteredClosed', entered.filter(({ recordId }) => !told.has(recordId)))
+    }
 
     if (inside.length > 0) {
       await tx.row(sql`update call_outs set contested = true where ${callOut.id} in (id, merged_into) and not contested`)

@@ -61,6 +61,15 @@ describe('a clear at 14:25', () => {
     expect(await isContested({ id })).toBe(true)
   })
 
+  it('is contested by someone who went back in, after their mark-out, past a handset left on Out', async () => {
+    await clockIn('05:50')
+    const { id } = await store(superintendent, 'call-outs', make.callOut())
+    await store(supervisor, 'roll-entries', make.rollEntry({ callOutId: id }))
+    await store(supervisor, 'punches', make.punch({ direction: 'out', at: at('14:15'), withoutOpenIn: true, closes: [] }))
+
+    expect((await clear({ id })).contested).toBe(true)
+  })
+
   it('is contested though the tunnel has been reopened since', async () => {
     const callOut = await clear({ reopenedAt: at('15:00') })
     await clockIn('14:12')
@@ -115,6 +124,14 @@ describe('a tunnel that was closed at 14:25', () => {
     await clockIn('14:29', mine.ben)
 
     expect(await alarms()).toEqual(['enteredClosed: Ana Ruvo'])
+  })
+
+  it('raises one for the first In though a suspect Out has raised one already', async () => {
+    await clear()
+    await store(supervisor, 'punches', make.punch({ direction: 'out', at: at('14:40') }))
+    await clockIn('14:50', mine.ben)
+
+    expect(await alarms()).toEqual(['enteredClosed: Ana Ruvo', 'enteredClosed: Ben Okoro'])
   })
 
   it('raises it also when the In arrives before the clear', async () => {

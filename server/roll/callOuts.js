@@ -25,6 +25,12 @@ export const ranPast = (since) => sql`coalesce(reopened_at, cancelled_at, 'infin
 export const readCallOuts = (db, condition) =>
   db.rows(sql`select ${columns(callOuts.storedFields)} from call_outs where ${condition} order by id`)
 
+// It may have ended hours ago, so it ends only the call-outs that had already merged with it.
+const hasUndatedEnding = ({ state, clearedAt, cancelledAt }) => state !== 'open' && !clearedAt && !cancelledAt
+
+// A reopening that is dated ahead would also lift the next clear.
+const reopenedByNow = (callOut, { session: { now } }) => callOut.reopenedAt > now ? { ...callOut, reopenedAt: now } : callOut
+
 export const callOuts = defineKind({
   route: 'call-outs',
   table: 'call_outs',
@@ -59,14 +65,13 @@ export const callOuts = defineKind({
   // A copy may carry its own start, or that of a call-out with which it was merged.
   claimsOf: (stated, held, { isKnownStart }) => isKnownStart ? stated : callOuts.complete(stated),
 
-  admit (callOut, { stated, subject: { afterAllOthers } }) {
+  admit (callOut, post) {
     if (callOut.reopenedAt && callOut.state !== 'cleared') throw malformed('Only a cleared tunnel can be reopened.')
 
-    // It may have ended hours ago, so it must not end a call-out that has started since.
-    const hasUndatedEnding = callOut.state !== 'open' && !stated.clearedAt && !stated.cancelledAt
+    const { afterAllOthers } = post.subject
     return {
-      ...callOut,
-      timeInDoubt: callOut.timeInDoubt || hasUndatedEnding,
+      ...reopenedByNow(callOut, post),
+      timeInDoubt: callOut.timeInDoubt || hasUndatedEnding(post.stated),
       // The first to be stored stays the one that the others merge into, however their requests raced.
       receivedAt: afterAllOthers > callOut.receivedAt ? afterAllOthers : callOut.receivedAt,
       mergedInto: null,
@@ -75,14 +80,17 @@ export const callOuts = defineKind({
     }
   },
 
+  amend: reopenedByNow,
+
   lockKeyOf: (callOut) => tunnelLockKey(callOut.tunnelId),
 
-  async afterWrite (tx, { tunnelId, startedAt, reopenedAt, cancelledAt }) {
+  async afterWrite (tx, { id, tunnelId, startedAt, reopenedAt, cancelledAt }, posted) {
     const since = sql`least(${startedAt}::timestamptz, ${reopenedAt ?? cancelledAt})`
     const held = await readCallOuts(tx, sql`tunnel_id = ${tunnelId} and ${ranPast(since)}`)
 
     for (const merged of mergeCallOuts(held)) {
-      const isUnchanged = isDeepStrictEqual(merged, held.find(({ id }) => id === merged.id))
+      if (hasUndatedEnding(posted) && [merged.id, merged.endedWith].includes(id)) merged.timeInDoubt = true
+      const isUnchanged = isDeepStrictEqual(merged, held.find((callOut) => callOut.id === merged.id))
       if (!isUnchanged) await tx.row(updateRow('call_outs', callOuts.storedFields, merged))
     }
   }

@@ -159,3 +159,28 @@ describe('a call-out of 22:00 stays open, with its own start,', () => {
     expect(await meantBy(night)).toMatchObject(STILL_OPEN)
   })
 })
+
+describe('a cancellation with no date', () => {
+  it('ends the call-out that had merged with it', async () => {
+    const [first, second] = [await send(startedAt('14:00')), await send(startedAt('14:01'), spare)]
+    await send({ ...first, state: 'cancelled' })
+
+    expect((await meantBy(second)).state).toBe('cancelled')
+  })
+
+  it('does not end one that arrives later', async () => {
+    const [first] = [await send(startedAt('14:00')), await send(startedAt('14:01'), spare)]
+    await send({ ...first, state: 'cancelled' })
+
+    expect((await send(startedAt('22:00'), spare)).state).toBe('open')
+  })
+})
+
+it('a reopening that is dated a little ahead does not lift the next clear', async () => {
+  const inSeconds = (seconds) => new Date(Date.now() + seconds * 1000).toISOString()
+  await send({ ...cleared(startedAt('14:00'), '14:25'), reopenedAt: inSeconds(50) })
+
+  const next = await send(make.callOut({ startedAt: inSeconds(1), state: 'cleared', clearedAt: inSeconds(2) }))
+
+  expect(next.reopenedAt).toBeNull()
+})

@@ -1,7 +1,7 @@
 import { groupBy, MOVEMENT_ROUTES, personIdOf, timeOfRecord, toInstant } from '@adit/rules'
 
 import { sql } from '../database/index.js'
-import { checkClears } from './alarms.js'
+import { checkClears, IS_FOR_THE_FIRST_IN } from './alarms.js'
 import { ranPast, readCallOuts } from './callOuts.js'
 import { resettle } from './settle.js'
 
@@ -21,7 +21,7 @@ const mayBeAlarmedBy = (movements) => sql`
   tunnel_id = any(${[...new Set(movements.map(({ tunnelId }) => tunnelId))]})
   and ${ranPast(earliestOf(movements.map(({ time }) => time)))}
   and (cleared_at >= ${earliestOf(movements.map(({ madeBy }) => madeBy))}
-    or not exists (select from alarms where call_out_id = call_outs.id and kind = 'enteredClosed'))`
+    or not exists (select from alarms where call_out_id = call_outs.id and ${IS_FOR_THE_FIRST_IN}))`
 
 async function followUpMovements (db, items) {
   const movements = items.map((item) => {
