@@ -1,6 +1,7 @@
 import { groupBy } from '../groupBy.js'
 import { HOUR } from '../time.js'
 import { MOVEMENT_ROUTES, movementsIn, personIdOf, timeOfRecord } from './movements.js'
+import { standingsIn } from './roll.js'
 import { closes, entriesAndExits, standingOf } from './standing.js'
 
 export const SERVER_SETTLES_AFTER_MS = 24 * HOUR
@@ -60,4 +61,12 @@ export function finishedTrips (tunnelId, items, before) {
     ids: trip.map(({ id }) => id),
     endTime: trip.reduce((latest, { time }) => Math.max(latest, time), -Infinity)
   }))
+}
+
+/** Whether just `some` of the finished trips can be left out. A wrong clock can make one trip depend on another. */
+export function canLeaveOut (tunnelId, items, some) {
+  const openIdsIn = (held) => standingsIn(tunnelId, held).flatMap(({ openEntries }) => openEntries.map(({ id }) => id))
+  const leftOut = new Set(some.flatMap(({ ids }) => ids))
+  const rest = items.filter(({ record }) => !leftOut.has(record.id))
+  return some.length === 0 || openIdsIn(rest).sort().join() === openIdsIn(items).sort().join()
 }

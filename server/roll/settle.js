@@ -1,7 +1,7 @@
 // A trip underground that is finished and a day old is "settled": its records get the trip's end as needed_until.
 // Rolls and new handsets then skip it, so a year of history costs them nothing.
 
-import { finishedTrips, groupBy, LONGEST_SHIFT_MS, SERVER_SETTLES_AFTER_MS, toInstant } from '@adit/rules'
+import { canLeaveOut, finishedTrips, groupBy, LONGEST_SHIFT_MS, SERVER_SETTLES_AFTER_MS, toInstant } from '@adit/rules'
 
 import { empty, join, lock, sql } from '../database/index.js'
 import { slicesOf } from '../slicesOf.js'
@@ -21,32 +21,29 @@ async function fewAtATime (db, tunnelId, people, work) {
   }
 }
 
-async function readTrips (tx, { tunnelId, since, personIds, now }) {
-  const items = await readMovements(tx, { tunnelId, since, personIds })
-  const unfinished = groupBy(items.filter(({ route }) => route !== 'visits'), ({ record }) => record.id)
-
-  const finished = finishedTrips(tunnelId, items, settlingLine(now))
-    .map(({ ids, endTime }) => ({ items: ids.flatMap((id) => unfinished.get(id) ?? []), end: toInstant(endTime) }))
-  for (const { record } of finished.flatMap((trip) => trip.items)) unfinished.delete(record.id)
-  return { finished, unfinished: [...unfinished.values()].flat() }
-}
-
-async function storeEnds (tx, trips, otherChanges = empty) {
-  const all = trips.flatMap(({ items, end }) => items.map(({ route, record }) => ({ route, id: record.id, end })))
+async function storeEnds (tx, items, trips, otherChanges = empty) {
+  const ends = new Map(trips.flatMap(({ ids, endTime }) => ids.map((id) => [id, endTime])))
+  const endOf = (id) => ends.has(id) ? toInstant(ends.get(id)) : 'infinity'
 
   for (const { route, table } of MOVEMENT_TABLES) {
-    const rows = all.filter((row) => row.route === route)
-    if (rows.length === 0) continue
+    const ids = items.filter((item) => item.route === route).map(({ record }) => record.id)
+    if (ids.length === 0) continue
     await tx.row(sql`
       update ${table} set needed_until = trip_end ${otherChanges}
-      from unnest(${rows.map(({ id }) => id)}::uuid[], ${rows.map(({ end }) => end)}::timestamptz[]) as trips (record_id, trip_end)
+      from unnest(${ids}::uuid[], ${ids.map(endOf)}::timestamptz[]) as trips (record_id, trip_end)
       where id = record_id`)
   }
 }
 
+function isPartOf (trips) {
+  const ids = new Set(trips.flatMap((trip) => trip.ids))
+  return ({ record }) => ids.has(record.id)
+}
+
 async function settle (tx, tunnelId, personIds, now) {
-  const { finished } = await readTrips(tx, { tunnelId, since: 'infinity', personIds, now })
-  await storeEnds(tx, finished)
+  const items = await readMovements(tx, { tunnelId, since: 'infinity', personIds })
+  const trips = finishedTrips(tunnelId, items, settlingLine(now))
+  await storeEnds(tx, items.filter(isPartOf(trips)), trips)
 }
 
 export async function settleOldTrips (db) {
@@ -61,15 +58,29 @@ export async function settleOldTrips (db) {
 
 const affectedSince = ({ time }) => time - LONGEST_SHIFT_MS
 
+/** The trips that hold a late record or end at another time now, so long as a handset needs no others with them. */
+function tripsToSendAgain (tunnelId, items, trips, late) {
+  const storedEnds = new Map(items.map(({ record }) => [record.id, record.neededUntil]))
+  const lateIds = new Set(late.map(({ id }) => id))
+
+  function isChanged ({ ids, endTime }) {
+    const end = toInstant(endTime)
+    return ids.some((id) => lateIds.has(id) || (storedEnds.get(id) ?? end) !== end)
+  }
+  const unchanged = new Set(trips.filter((trip) => !isChanged(trip)))
+  return canLeaveOut(tunnelId, items, [...unchanged]) ? trips.filter((trip) => !unchanged.has(trip)) : trips
+}
+
 async function resettleSome (tx, tunnelId, late, now) {
   const personIds = [...new Set(late.map(({ personId }) => personId))]
   const since = toInstant(Math.min(...late.map(affectedSince)))
-  const { finished, unfinished } = await readTrips(tx, { tunnelId, since, personIds, now })
+  const items = await readMovements(tx, { tunnelId, since, personIds })
+  const trips = finishedTrips(tunnelId, items, settlingLine(now))
 
-  const lateIds = new Set(late.map(({ id }) => id))
-  const changed = finished.filter(({ items, end }) => items.some(({ record }) => lateIds.has(record.id) || record.neededUntil !== end))
-  const reopened = { items: unfinished.filter(({ record }) => record.neededUntil !== 'infinity'), end: 'infinity' }
-  await storeEnds(tx, [...changed, reopened], sql`, changed_in = default`)
+  const isFinished = isPartOf(trips)
+  const isSentAgain = isPartOf(tripsToSendAgain(tunnelId, items, trips, late))
+  const isReopened = (item) => !isFinished(item) && item.record.neededUntil !== 'infinity'
+  await storeEnds(tx, items.filter((item) => isSentAgain(item) || isReopened(item)), trips, sql`, changed_in = default`)
 
   // A visitor's trip may have ended with the sign-out at the gate.
   await tx.row(sql`update visits set changed_in = default where id = any(${personIds})`)
