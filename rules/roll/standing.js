@@ -25,24 +25,36 @@ export function closes (exit, entry) {
 
 /** Whether an Out punch only says again what the `last` exit, or suspect Out, said. */
 function isRepeat (out, last) {
+  if (!last || isEitherInDoubt(out, last)) return false
   const windowMs = last.isPunch || out.wasWarned ? REPEAT_WINDOW_MS : TIME_TO_CLOCK_OUT_MS
-  return !isEitherInDoubt(out, last) && Math.abs(out.time - last.time) <= windowMs
+  return Math.abs(out.time - last.time) <= windowMs
 }
 
-/** Whether a date in doubt may hide that an Out punch was not the first exit after its `entry`. */
+/** Whether a time in doubt may hide that an Out punch was not the first exit after its `entry`. */
 function mayBeSecond (out, entry, history, suspects) {
-  const isRival = (other) => other !== out && !isRefusedPunch(other) && other.closes.includes(entry.id)
-  const followsSuspect = [...suspects].some((suspect) => suspect === entry || out.closes.includes(suspect.id))
-  return history.some((other) => isEitherInDoubt(out, other) && (followsSuspect || isRival(other)))
+  const answersSameEntry = (other) => other !== out && !isRefusedPunch(other) && other.closes.includes(entry.id)
+  if (history.some((other) => isEitherInDoubt(out, other) && answersSameEntry(other))) return true
+
+  const followsSuspect = suspects.has(entry) || [...suspects].some(({ id }) => out.closes.includes(id))
+  return followsSuspect && history.some(({ timeInDoubt }) => timeInDoubt)
 }
 
 /** The Out punches that answer no entry. The handset was probably left on Out while the person went in. */
 function suspectOuts (history) {
   const suspects = new Set()
+  // The latest entry, until an exit answers it.
   let entry = null
+  // The exit, or suspect Out, that the next Out punch could be repeating.
   let lastOut = null
 
-  const answersEntry = (out) => entry && out.time - entry.time < LONGEST_SHIFT_MS && !mayBeSecond(out, entry, history, suspects)
+  function isSuspect (out) {
+    if (isRepeat(out, lastOut)) return suspects.has(lastOut)
+    const answersEntry = entry && out.time - entry.time < LONGEST_SHIFT_MS
+    return !answersEntry || mayBeSecond(out, entry, history, suspects)
+  }
+
+  // Repeats of an Out punch are all timed from the first, so a chain of them cannot stretch the 2 minutes.
+  const repeatsPunch = (out) => isRepeat(out, lastOut) && lastOut.isPunch
 
   for (const movement of history) {
     if (movement.direction === 'in') {
@@ -51,16 +63,13 @@ function suspectOuts (history) {
     } else if (!movement.isPunch) {
       if (entry) lastOut = movement
       entry = null
-    } else {
-      const repeats = lastOut && isRepeat(movement, lastOut)
-      if (repeats ? suspects.has(lastOut) : !answersEntry(movement)) {
-        suspects.add(movement)
-        entry = movement
-        lastOut = movement
-      } else if (movement.isAcceptedPunch && !(repeats && lastOut.isPunch)) {
-        entry = null
-        lastOut = movement
-      }
+    } else if (isSuspect(movement)) {
+      suspects.add(movement)
+      entry = movement
+      lastOut = movement
+    } else if (movement.isAcceptedPunch && !repeatsPunch(movement)) {
+      entry = null
+      lastOut = movement
     }
   }
   return suspects
