@@ -1,6 +1,6 @@
 import { MINUTE } from '../time.js'
 
-export const HEARD_WITHIN_MS = 2 * MINUTE
+const HEARD_WITHIN_MS = 2 * MINUTE
 
 export const isRecentlyHeard = (instant, now) => Math.abs(now - Date.parse(instant)) < HEARD_WITHIN_MS
 

@@ -108,8 +108,7 @@ export const SOURCES = [
     // A handset that was heard after this run of pages began may have brought entries that are not in it.
     select: (session, upTo) => sql`id, name, clocking_site_ids, last_heard_at, revoked_at, last_account_id,
       case when pg_visible_in_snapshot(changed_in, ${upTo}) then pending end as pending,
-      (select full_name from accounts join employees on employees.id = employee_id where accounts.id = last_account_id)
-        as last_user_name`,
+      (select name from account_names where id = last_account_id) as last_user_name`,
     isFor: clocksCrews,
     isSeen: ({ account, handsetId }) => sql`
       clocking_site_ids && ${account.siteIds}::uuid[] and id is distinct from ${handsetId}`

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit'
 
 import { serverChosen } from '../sync/syncSlice'
 
-export const OFFLINE_SESSION_MS = 7 * DAY
+const OFFLINE_SESSION_MS = 7 * DAY
 
 const initialState = {
   accountId: null,

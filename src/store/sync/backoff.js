@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@adit/rules'
 
 import { selectIsBlastUnderWay } from '../roll/callOuts'
 
-export const backoffMs = (failureCount) => Math.min(30 * SECOND * 2 ** (failureCount - 1), 15 * MINUTE)
+const backoffMs = (failureCount) => Math.min(30 * SECOND * 2 ** (failureCount - 1), 15 * MINUTE)
 
 /** How long until uploads are tried again. A clock that was put back does not make it longer. */
 export function selectWaitBeforeUpload (state) {

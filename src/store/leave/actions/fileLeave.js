@@ -1,8 +1,7 @@
 import { handlesLeaveOf } from '@adit/rules'
 
 import { Failure } from '../../../tools/Failure'
-import { saveRecords, selectRecord } from '../../records'
-import { requireSound } from '../../records/requireSound'
+import { requireSound, saveRecords, selectRecord } from '../../records'
 import { selectEmployee } from '../../roster'
 import { draftLeave } from '../draftLeave'
 import { selectLeaveRequests } from '../selectors'

@@ -22,7 +22,7 @@ function entriesOf (state, { personId, openEntries }) {
 }
 
 /** Each as { id, at, reason, capturedBy, employeeId or visitId, name }. */
-export const selectEntriesToHandOver = (state, tunnelId) =>
+const selectEntriesToHandOver = (state, tunnelId) =>
   selectStandings(state, tunnelId).filter(({ list }) => list).flatMap((standing) => entriesOf(state, standing))
 
 export const makeHandOver = (tunnelId) => (dispatch, getState) => ({

@@ -1,8 +1,7 @@
 import { mayKeepGateAt } from '@adit/rules'
 
 import { Failure } from '../../../tools/Failure'
-import { saveRecords } from '../../records'
-import { requireSound } from '../../records/requireSound'
+import { requireSound, saveRecords } from '../../records'
 import { selectOpenEntryIds } from '../../roll'
 import { selectSiteTunnels } from '../../roster'
 import { draftExtension, draftVisit } from '../drafts'
