@@ -35,7 +35,9 @@ const RECORDS = {
     stated: ['tunnelId'],
     later: [
       {
-        ...once('clear', { by: 'clearedBy', at: 'clearedAt', also: ['state', 'silentHandsets'], isDone: inState('cleared') }),
+        ...once('clear', {
+          by: 'clearedBy', at: 'clearedAt', also: ['state', 'silentHandsets'], isDone: inState('cleared')
+        }),
         needs: inState('open')
       },
       {

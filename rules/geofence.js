@@ -13,7 +13,10 @@ export function fencePolygon (geofence) {
 /** A function from a place to its metres east and north of `origin`. Across a mine, the earth is as good as flat. */
 export function flatMapAround (origin) {
   const metresPerDegreeEast = METRES_PER_DEGREE * Math.cos(origin.lat * Math.PI / 180)
-  return ({ lat, lng }) => ({ east: (lng - origin.lng) * metresPerDegreeEast, north: (lat - origin.lat) * METRES_PER_DEGREE })
+  return ({ lat, lng }) => ({
+    east: (lng - origin.lng) * metresPerDegreeEast,
+    north: (lat - origin.lat) * METRES_PER_DEGREE
+  })
 }
 
 const dot = (a, b) => a.east * b.east + a.north * b.north

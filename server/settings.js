@@ -3,7 +3,9 @@ import { readFileSync } from 'node:fs'
 const LOOPBACK = '127.0.0.1'
 
 export function databaseUrlFrom (env) {
-  if (!env.DATABASE_URL) throw new Error('Set DATABASE_URL to the address of PostgreSQL, such as postgres://adit@localhost/adit')
+  if (!env.DATABASE_URL) {
+    throw new Error('Set DATABASE_URL to the address of PostgreSQL, such as postgres://adit@localhost/adit')
+  }
   return env.DATABASE_URL
 }
 
@@ -15,7 +17,9 @@ function portFrom (text, usualPort) {
 
 export function settingsFrom (env) {
   const { TLS_CERT_FILE, TLS_KEY_FILE, HOST, PORT } = env
-  if (Boolean(TLS_CERT_FILE) !== Boolean(TLS_KEY_FILE)) throw new Error('Set both TLS_CERT_FILE and TLS_KEY_FILE, or neither')
+  if (Boolean(TLS_CERT_FILE) !== Boolean(TLS_KEY_FILE)) {
+    throw new Error('Set both TLS_CERT_FILE and TLS_KEY_FILE, or neither')
+  }
   const databaseUrl = databaseUrlFrom(env)
 
   // Plain HTTP is only for a TLS proxy on the same machine, whatever HOST says.

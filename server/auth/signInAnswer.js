@@ -7,10 +7,14 @@ const ids = listOf(uuid)
 const named = { id: uuid, name: text() }
 const geofence = listOf(fields({ lat: number(-90, 90), lng: number(-180, 180) }), LIMITS.fenceCorners)
 
-const employee = fields(
-  { id: uuid, number: text(LIMITS.numberLength), fullName: text(), homeSiteId: uuid, active: boolean, isContractor: boolean },
-  { crewId: uuid }
-)
+const employee = fields({
+  id: uuid,
+  number: text(LIMITS.numberLength),
+  fullName: text(),
+  homeSiteId: uuid,
+  active: boolean,
+  isContractor: boolean
+}, { crewId: uuid })
 
 export const signInAnswer = fields({
   accessToken: text(),

@@ -20,7 +20,8 @@ async function refuseAfterTooManyFailures (db, loginKey, sourceKey) {
   const exceeded = await db.row(sql`
     select from failed_sign_ins
     where expires_at > now()
-      and (key = ${loginKey} and failures >= ${FAILURES_PER_LOGIN} or key = ${sourceKey} and failures >= ${FAILURES_PER_SOURCE})`)
+      and (key = ${loginKey} and failures >= ${FAILURES_PER_LOGIN}
+        or key = ${sourceKey} and failures >= ${FAILURES_PER_SOURCE})`)
   if (exceeded) {
     throw new Refusal(429, 'tooManyAttempts', `Too many wrong passwords. Wait ${WINDOW_MINUTES} minutes and try again.`)
   }

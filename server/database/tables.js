@@ -6,7 +6,7 @@ const snakeCase = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLo
 
 export const columns = (fields) => raw(fields.map(snakeCase).join(', '))
 
-// However many records there are, they travel as one JSON parameter, and PostgreSQL converts each field to its column's type.
+// All the records travel as one JSON parameter, and PostgreSQL converts each field to its column's type.
 function selectFromRecords (table, fields, records) {
   const names = fields.map(snakeCase)
   const rows = records.map((record) => {

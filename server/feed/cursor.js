@@ -19,7 +19,8 @@ export const cursorSchema = fields(
   { from: snapshot, packFrom: snapshot, to: snapshot, source: count, after: uuid }
 )
 
-export const badCursor = () => new Refusal(400, 'badCursor', 'This cursor did not come from the server. Ask again without one.')
+export const badCursor = () =>
+  new Refusal(400, 'badCursor', 'This cursor did not come from the server. Ask again without one.')
 
 const shortHash = (value) => hash('sha256', JSON.stringify(value), 'base64url').slice(0, 16)
 

@@ -56,6 +56,7 @@ export async function recordRoutes (app, { db }) {
   }, async (request) => {
     const items = request.body.items.map((item) => readBatchItem(request, item))
     const stored = await inTurn(storeAll, items.filter((item) => !(item instanceof Refusal)))
-    return { results: items.map((item) => item instanceof Refusal ? { status: item.status, body: item.body } : stored.shift()) }
+    const outcomes = items.map((item) => item instanceof Refusal ? item : stored.shift())
+    return { results: outcomes.map(({ status, body }) => ({ status, body })) }
   })
 }

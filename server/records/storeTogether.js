@@ -35,7 +35,9 @@ export async function storeTogether (db, kind, uploads, pass) {
   const { results } = pass
   const lookUp = createLookUps(db)
   const prepared = await Promise.all(uploads.map((upload) => refusalOr(prepare(upload, lookUp))))
-  prepared.forEach((outcome, index) => outcome instanceof Refusal && results.set(uploads[index], outcome))
+  for (const [index, outcome] of prepared.entries()) {
+    if (outcome instanceof Refusal) results.set(uploads[index], outcome)
+  }
 
   const posts = prepared.filter((outcome) => !(outcome instanceof Refusal))
   const outcomes = await storeNew(db, kind, posts)

@@ -7,8 +7,8 @@ import { LONGEST_CODE, MOST_ENTRIES_IN_A_CODE, writeCode } from './code'
 const SPARE_LENGTH = 24
 
 function pagesOf (handOver, entries) {
-  const fits = (page) =>
-    writeCode({ ...handOver, shownSince: handOver.madeAt, index: 0, count: 1, entries: page }).length <= LONGEST_CODE - SPARE_LENGTH
+  const codeOf = (page) => writeCode({ ...handOver, shownSince: handOver.madeAt, index: 0, count: 1, entries: page })
+  const fits = (page) => codeOf(page).length <= LONGEST_CODE - SPARE_LENGTH
 
   // The latest entries go first: they are the likeliest to be on no other handset.
   const left = [...entries].sort((a, b) => Date.parse(b.at) - Date.parse(a.at))

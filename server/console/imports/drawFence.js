@@ -1,6 +1,8 @@
 import { flatMapAround } from '@adit/rules'
 
-import { areaInWords, areaOf, boxAround, centreOf, lengthInWords, placeInFigures, placeInWords } from '../../imports/index.js'
+import {
+  areaInWords, areaOf, boxAround, centreOf, lengthInWords, placeInFigures, placeInWords
+} from '../../imports/index.js'
 
 const WIDTH = 400
 const HEIGHT = 300

@@ -18,7 +18,8 @@ export function chooseFix ({ lastFix, lastAccurateFix }, { site, now }) {
   if (ageOf(lastAccurateFix, now) <= FIX_WAIT_MS) return { fix: lastAccurateFix, isMouthFix: false }
 
   // Even a vague fix can show that the handset has left the site since.
-  const mouthFixHolds = ageOf(lastAccurateFix, now) <= MOUTH_FIX_LASTS_MS && (isAccurate(lastFix) || !rulesOut(lastFix, site))
+  const mouthFixHolds = ageOf(lastAccurateFix, now) <= MOUTH_FIX_LASTS_MS &&
+    (isAccurate(lastFix) || !rulesOut(lastFix, site))
   if (mouthFixHolds) return { fix: lastAccurateFix, isMouthFix: true }
 
   return { fix: ageOf(lastFix, now) <= FIX_WAIT_MS ? lastFix : null, isMouthFix: false }

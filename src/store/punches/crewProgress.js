@@ -19,7 +19,8 @@ const selectIdsOnLeave = createSelector(
 const membersListedIn = weakMapMemoize((members, ...standingsOfEachTunnel) => {
   const memberIds = new Set(members.map(({ id }) => id))
   const isListedMember = ({ list, personId }) => list && memberIds.has(personId)
-  return new Set(standingsOfEachTunnel.flatMap((standings) => standings.filter(isListedMember)).map(({ personId }) => personId))
+  const listed = standingsOfEachTunnel.flatMap((standings) => standings.filter(isListedMember))
+  return new Set(listed.map(({ personId }) => personId))
 })
 
 const selectIdsOnRolls = (state) =>

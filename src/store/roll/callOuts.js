@@ -31,4 +31,5 @@ export const selectClosingCallOut = (state, tunnelId) =>
 
 /** During a call-out, and for the hour after its clear in which an alarm can still stop the blast. */
 export const selectIsBlastUnderWay = (state) => selectCallOuts(state).some((callOut) =>
-  callOut.state === 'open' || (keepsTunnelClosed(callOut) && selectCurrentTime(state) - Date.parse(callOut.clearedAt) < HOUR))
+  callOut.state === 'open' ||
+  (keepsTunnelClosed(callOut) && selectCurrentTime(state) - Date.parse(callOut.clearedAt) < HOUR))

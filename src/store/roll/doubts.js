@@ -15,7 +15,8 @@ const STALE_MS = 45 * SECOND
 /** Offline, or on a link so poor that its requests hang, which counts as online until they time out. */
 export function selectMayRollBeStale (state) {
   const ageOf = (instant) => Math.abs(selectCurrentTime(state) - Date.parse(instant))
-  const hasBeenSyncingQuickly = selectIsBlastUnderWay(state) && ageOf(selectCallOuts(state)[0].startedAt) > STALE_DURING_BLAST_MS
+  const hasBeenSyncingQuickly = selectIsBlastUnderWay(state) &&
+    ageOf(selectCallOuts(state)[0].startedAt) > STALE_DURING_BLAST_MS
   const isFresh = ageOf(selectLastSyncAt(state)) <= (hasBeenSyncingQuickly ? STALE_DURING_BLAST_MS : STALE_MS)
 
   return !selectIsOnline(state) || !isFresh

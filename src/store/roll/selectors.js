@@ -19,7 +19,7 @@ export const selectRoll = (state, tunnelId, callOutId) =>
 /** Inside and Unaccounted together. */
 export const selectUndergroundCount = (state, tunnelId) => countOnRoll(selectStandings(state, tunnelId))
 
-/** The `name`, `number` and `group` (crew or company) behind an { employeeId } or a { visitId }, as far as they are known. */
+/** The `name`, `number` and `group` (crew or company) behind an { employeeId } or a { visitId }, where known. */
 export function selectPerson (state, person) {
   const visit = selectRecord(state, 'visits', person.visitId)
   if (visit) return { name: visit.name, group: visit.company }
@@ -38,7 +38,8 @@ export function selectSilentHandsets (state, tunnelId) {
   // A clock that has been put back since the last contact would make the server's old news look fresh.
   const latestPossibleTime = state.clock.ranBackwards ? Infinity : now
 
-  return sortByName(silentHandsets(selectRecords(state, 'handsets'), selectTunnel(state, tunnelId)?.siteId, latestPossibleTime))
+  const siteId = selectTunnel(state, tunnelId)?.siteId
+  return sortByName(silentHandsets(selectRecords(state, 'handsets'), siteId, latestPossibleTime))
     .filter((handset) => handset.id !== state.handset.id && !isScanned(handset))
 }
 

@@ -12,7 +12,8 @@ const selectShardsOfEachRoute = (state) => ROUTES.map((route) => selectShards(st
 
 // A person's records share a shard, so a new record sends only that shard's few people through the rule again.
 const standingsByTunnel = weakMapMemoize((...shardOfEachRoute) => {
-  const itemsAt = (route) => recordsInShard(shardOfEachRoute[ROUTES.indexOf(route)], route).map((record) => ({ route, record }))
+  const itemsAt = (route) =>
+    recordsInShard(shardOfEachRoute[ROUTES.indexOf(route)], route).map((record) => ({ route, record }))
   const visits = itemsAt('visits')
   const itemsByTunnel = groupBy(ROLL_ROUTES.flatMap(itemsAt), ({ record }) => record.tunnelId)
   return new Map([...itemsByTunnel].map(([tunnelId, items]) => [tunnelId, standingsIn(tunnelId, items.concat(visits))]))

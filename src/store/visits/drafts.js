@@ -29,7 +29,9 @@ export function draftVisit (state, form, now) {
 
   const problems = visitProblems(fields)
   if (!fields.siteId) problems.siteId = 'siteMissing'
-  if (fields.signatureSvg && !problems.signatureSvg && isSpeck(fields.signatureSvg)) problems.signatureSvg = 'signatureMissing'
+  if (fields.signatureSvg && !problems.signatureSvg && isSpeck(fields.signatureSvg)) {
+    problems.signatureSvg = 'signatureMissing'
+  }
   return { fields, problems }
 }
 

@@ -40,9 +40,10 @@ export function selectGateSiteId (state) {
 
 const selectLocalsAndOthers = createSelector([selectEmployeesByName, selectOwnSites], (employees, sites) => {
   const siteIds = new Set(sites.map(({ id }) => id))
-  const [locals, others] = [[], []]
-  for (const employee of employees) if (employee.active) (siteIds.has(employee.homeSiteId) ? locals : others).push(employee)
-  return { locals, others }
+  return {
+    locals: employees.filter(({ active, homeSiteId }) => active && siteIds.has(homeSiteId)),
+    others: employees.filter(({ active, homeSiteId }) => active && !siteIds.has(homeSiteId))
+  }
 })
 
 /** The company's active employees, those of other mines first. */

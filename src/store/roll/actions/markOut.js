@@ -20,7 +20,9 @@ export const markOut = ({ callOutId, person, method, matchScore = null }) => sav
   const id = newId()
   if (employeeId) {
     const place = selectPunchPlace(state, tunnelId)
-    make('punches', { employeeId, tunnelId, direction: 'out', at, ...place, matchScore, capturedBy: account.id, rollEntryId: id })
+    make('punches', {
+      employeeId, tunnelId, direction: 'out', at, ...place, matchScore, capturedBy: account.id, rollEntryId: id
+    })
   }
   return make('roll-entries', {
     id, callOutId: mainCallOutId, tunnelId, employeeId, visitId, outAt: at, method, markedBy: account.id, closes

@@ -24,7 +24,9 @@ function requireOpen (save, callOutId) {
 
 // Each merged call-out is ended by name. The server would end only those whose start it can trust.
 function end ({ state, change }, callOut, ending) {
-  for (const each of selectRecords(state, 'call-outs')) if (callOut.ids.includes(each.id)) change('call-outs', each, ending)
+  for (const each of selectRecords(state, 'call-outs')) {
+    if (callOut.ids.includes(each.id)) change('call-outs', each, ending)
+  }
 }
 
 /** Answers with the tunnel's open call-out, which is new unless there already was one. */
@@ -65,6 +67,7 @@ export const cancelCallOut = (callOutId) => saveRecords((save) =>
 
 export const reopenTunnel = (tunnelId) => saveRecords((save) => {
   requireSuperintendent(save, tunnelId)
-  const clears = selectRecords(save.state, 'call-outs').filter((each) => each.tunnelId === tunnelId && keepsTunnelClosed(each))
+  const clears = selectRecords(save.state, 'call-outs')
+    .filter((each) => each.tunnelId === tunnelId && keepsTunnelClosed(each))
   for (const clear of clears) save.change('call-outs', clear, { reopenedAt: save.at, reopenedBy: save.account.id })
 })
