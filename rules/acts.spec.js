@@ -40,7 +40,8 @@ describe('a later post', () => {
   it('contradicts the record in each stated field that it changes', () => {
     const punch = { employeeId: 'ana', direction: 'in', at: at('05:50') }
 
-    expect(contradictedFields('punches', punch, { ...punch, direction: 'out', at: at('05:51') })).toEqual(['direction', 'at'])
+    const posted = { ...punch, direction: 'out', at: at('05:51') }
+    expect(contradictedFields('punches', punch, posted)).toEqual(['direction', 'at'])
   })
 
   it('contradicts nothing by leaving a field out', () => {

@@ -5,7 +5,13 @@ import { coversDay, findOverlappingLeave, leaveProblems } from './leave.js'
 const june = (day) => `2027-06-${String(day).padStart(2, '0')}`
 
 const request = (first, last, particulars) => ({
-  id: 'new', employeeId: 'ana', type: 'Annual', startDate: june(first), endDate: june(last), status: 'pending', ...particulars
+  id: 'new',
+  employeeId: 'ana',
+  type: 'Annual',
+  startDate: june(first),
+  endDate: june(last),
+  status: 'pending',
+  ...particulars
 })
 
 const earlier = (first, last, particulars) => request(first, last, { id: 'earlier', status: 'approved', ...particulars })

@@ -18,7 +18,9 @@ const runs = (numRuns) => ({ seed: 2027, numRuns })
 
 const oddText = fc.oneof(
   fc.string({ unit: 'binary' }),
-  fc.constantFrom('', ' ', '\0', '\ud800', '\\u0000', '{a,"b}', "'; --", '$1', '__proto__', 'infinity', '<svg>', 'x'.repeat(200))
+  fc.constantFrom(
+    '', ' ', '\0', '\ud800', '\\u0000', '{a,"b}', "'; --", '$1', '__proto__', 'infinity', '<svg>', 'x'.repeat(200)
+  )
 )
 
 const oddValue = fc.oneof(fc.jsonValue({ maxDepth: 2 }), oddText, fc.constantFrom(-1, 2 ** 31, 2 ** 53, 1e308, 5e-324, [[]]))
@@ -92,7 +94,8 @@ describe('the server never fails, and gives every refusal a code and a message,'
     const session = await signIn(mine.accounts.supervisor)
     const anyRow = fc.constantFrom(...table.filter((row) => row.method === 'GET' && !row.isConsole))
 
-    await fc.assert(fc.asyncProperty(anyRow, fc.constantFrom('cursor', 'pending', 'queued'), oddText, async (row, name, text) => {
+    const anyName = fc.constantFrom('cursor', 'pending', 'queued')
+    await fc.assert(fc.asyncProperty(anyRow, anyName, oddText, async (row, name, text) => {
       const odd = encodeURIComponent(text.toWellFormed())
       expectNoFault(await session.get(`${row.pattern.replace(':id', odd)}?${name}=${odd}`))
     }), runs(150))
@@ -100,7 +103,9 @@ describe('the server never fails, and gives every refusal a code and a message,'
 
   it('when a cursor has been tampered with', async () => {
     const session = await signIn(mine.accounts.supervisor)
-    const snapshot = fc.constantFrom('0:0:', '1:1:', '9:3:', '1:9:,', '1:9:7,3', `1:9:${'9'.repeat(30)}`, `${'9'.repeat(19)}:1:`)
+    const snapshot = fc.constantFrom(
+      '0:0:', '1:1:', '9:3:', '1:9:,', '1:9:7,3', `1:9:${'9'.repeat(30)}`, `${'9'.repeat(19)}:1:`
+    )
     const snapshots = fc.record({ from: snapshot, packFrom: snapshot, to: snapshot }, { requiredKeys: [] })
 
     await fc.assert(fc.asyncProperty(oddFields(cursorSchema), snapshots, async (...changes) => {
@@ -114,7 +119,8 @@ describe('the console', () => {
   it('refuses any JSON at every route, without failing', async () => {
     await fc.assert(fc.asyncProperty(fc.json(), async (body) => {
       for (const { path } of table.filter((row) => row.method === 'POST' && row.isConsole)) {
-        expect((await browser.send('POST', path, { body, headers: { 'content-type': 'application/json' } })).status).toBe(415)
+        const asJson = { body, headers: { 'content-type': 'application/json' } }
+        expect((await browser.send('POST', path, asJson)).status).toBe(415)
       }
     }), runs(3))
   })

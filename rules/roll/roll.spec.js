@@ -162,7 +162,8 @@ describe('for any records', () => {
   it('lists whoever has just been recorded going in on this handset, whatever its clock says', () => {
     const anyEntry = fc.constantFrom(punchIn, seenGoingIn)
 
-    fc.assert(fc.property(anyRecords, anyEntry, fc.constantFrom('Mon 00:00', 'Tue 09:00', '23:00'), (records, enter, when) => {
+    const anyTime = fc.constantFrom('Mon 00:00', 'Tue 09:00', '23:00')
+    fc.assert(fc.property(anyRecords, anyEntry, anyTime, (records, enter, when) => {
       const latest = enter(ana, when, { id: 'latest', sequence: records.length, ...NOT_SYNCED })
 
       expect(namesNotOut([...records, latest])).toContain('Ana Ruvo')

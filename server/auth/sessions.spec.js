@@ -40,7 +40,9 @@ describe('of an account\'s two sessions', () => {
 
   it('enabling the account again brings back neither', async () => {
     const { account, first, second } = await signInTwice()
-    for (const disabled of [true, false]) await db.row(sql`update accounts set disabled = ${disabled} where id = ${account.id}`)
+    for (const disabled of [true, false]) {
+      await db.row(sql`update accounts set disabled = ${disabled} where id = ${account.id}`)
+    }
 
     expect(await whichAreAlive(first, second)).toEqual([false, false])
   })

@@ -14,7 +14,8 @@ const superintendent = await signIn(mine.accounts.superintendentA)
 const make = recordsFor(mine)
 
 const clockIn = (session = supervisor) => store(session, 'punches', make.punch({ at: at('22:00') }))
-const rename = (employee, tx = db) => tx.row(sql`update employees set full_name = full_name || '.' where id = ${employee.id}`)
+const rename = (employee, tx = db) =>
+  tx.row(sql`update employees set full_name = full_name || '.' where id = ${employee.id}`)
 const sortedIds = (records) => records.map(({ id }) => id).sort()
 
 const addEmployees = (count) => db.rows(sql`

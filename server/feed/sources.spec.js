@@ -87,7 +87,8 @@ describe('an account whose rights change', () => {
   })
 
   it('gets the leave of a crew that it gains', async () => {
-    const { idsAt } = await changesAfter(mine.north, (id) => sql`insert into account_crews values (${id}, ${mine.drillers.id})`)
+    const giveCrew = (id) => sql`insert into account_crews values (${id}, ${mine.drillers.id})`
+    const { idsAt } = await changesAfter(mine.north, giveCrew)
 
     expect(idsAt('leave-requests')).toEqual([AT_NORTH.leave.id])
   })

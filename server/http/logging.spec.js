@@ -44,7 +44,8 @@ describe('the log, at its most talkative, holds no secret', () => {
   it('after a request that is not valid HTTP', async () => {
     const { accessToken } = await signIn(mine.accounts.supervisor)
     const { port, hostname } = new URL(await app.listen({ host: '127.0.0.1', port: 0 }))
-    await text(connect(port, hostname).end(`GET /changes HTTP/1.1\r\nAuthorization: Bearer ${accessToken}\r\nno header\r\n\r\n`))
+    const brokenRequest = `GET /changes HTTP/1.1\r\nAuthorization: Bearer ${accessToken}\r\nno header\r\n\r\n`
+    await text(connect(port, hostname).end(brokenRequest))
 
     expect(log).toContain('Parse Error')
     expect(logged(accessToken)).toEqual([])

@@ -49,7 +49,8 @@ describe('leave', () => {
   }
 
   it('may not end before it starts', async () => {
-    expect(await post(leaveRequest({ endDate: '2027-05-31' }))).toMatchObject({ status: 422, body: { code: 'endBeforeStart' } })
+    expect(await post(leaveRequest({ endDate: '2027-05-31' })))
+      .toMatchObject({ status: 422, body: { code: 'endBeforeStart' } })
   })
 
   it('must be of a type that the mine has', async () => {
@@ -121,6 +122,7 @@ describe('leave', () => {
     const readOn = await followFromNow(supervisor)
     await decide(request, 'rejected', 'Shutdown week')
 
-    expect((await readOn()).recordsAt('leave-requests')).toMatchObject([{ status: 'rejected', decisionReason: 'Shutdown week' }])
+    expect((await readOn()).recordsAt('leave-requests'))
+      .toMatchObject([{ status: 'rejected', decisionReason: 'Shutdown week' }])
   })
 })

@@ -59,7 +59,8 @@ describe('from another handset', () => {
     const { handset } = await signIn(supervisor)
     const forger = await signIn(employee)
 
-    expect((await forger.post('/punches', make.punch({ capturedBy: supervisor.id, handsetId: handset.id }))).status).toBe(403)
+    const forged = make.punch({ capturedBy: supervisor.id, handsetId: handset.id })
+    expect((await forger.post('/punches', forged)).status).toBe(403)
   })
 
   it('nobody can read a record that they may not see by posting a copy of it', async () => {

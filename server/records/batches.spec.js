@@ -40,7 +40,8 @@ describe('a batch', () => {
   it('answers 500 items in their order', async () => {
     const items = Array.from({ length: 500 }, (_, index) => item(index % 3 ? 'punches' : 'sightings', make.punch()))
 
-    expect(await send(supervisor, items)).toMatchObject(items.map(({ record }) => ({ status: 201, body: { id: record.id } })))
+    expect(await send(supervisor, items))
+      .toMatchObject(items.map(({ record }) => ({ status: 201, body: { id: record.id } })))
   })
 
   it('may carry a record, its later change, an old copy and a false one', async () => {
@@ -56,15 +57,19 @@ describe('a batch', () => {
     const first = make.leaveRequest()
     const requests = [first, make.leaveRequest(), { ...first, status: 'withdrawn' }, make.leaveRequest()]
 
-    expect(statusesOf(await send(supervisor, requests.map((each) => item('leave-requests', each))))).toEqual([201, 422, 200, 201])
+    expect(statusesOf(await send(supervisor, requests.map((each) => item('leave-requests', each)))))
+      .toEqual([201, 422, 200, 201])
   })
 
   it('may carry a whole blast in any order without contesting its clear', async () => {
     const { punch, callOut, rollEntry } = recordsFor(mine, { tunnel: await mine.addTunnel() })
     const clear = callOut({ state: 'cleared', clearedAt: at('14:25') })
-    const items = [item('roll-entries', rollEntry({ callOutId: clear.id })), item('call-outs', clear), item('punches', punch())]
+    const items = [
+      item('roll-entries', rollEntry({ callOutId: clear.id })), item('call-outs', clear), item('punches', punch())
+    ]
 
-    expect(await send(superintendent, items)).toMatchObject([{ status: 201 }, { body: { contested: false } }, { status: 201 }])
+    expect(await send(superintendent, items))
+      .toMatchObject([{ status: 201 }, { body: { contested: false } }, { status: 201 }])
   })
 
   it('stores each item once when copies of it race in opposite orders', async () => {

@@ -26,7 +26,8 @@ const clockIn = (time, { id } = mine.ana) => store(supervisor, 'punches', make.p
 const isContested = async ({ id }) => (await superintendent.get(`/call-outs/${id}/roll`)).body.callOut.contested
 const readAlarms = async () =>
   (await follow(otherSupervisor)()).recordsAt('alarms').filter(({ tunnelId }) => tunnelId === tunnel.id)
-const alarms = async () => (await readAlarms()).map(({ kind, people }) => `${kind}: ${people.map(({ name }) => name)}`).sort()
+const alarms = async () =>
+  (await readAlarms()).map(({ kind, people }) => `${kind}: ${people.map(({ name }) => name)}`).sort()
 
 describe('a clear at 14:25', () => {
   it('is kept and contested, with an alarm, when an In of 14:12 arrives later', async () => {

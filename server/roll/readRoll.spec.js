@@ -43,7 +43,13 @@ describe('the roll of a call-out at 14:00', () => {
     await clock('in', '05:50')
 
     expect((await readRoll()).inside).toMatchObject([
-      { employeeId: mine.ana.id, name: 'Ana Ruvo', reason: 'clockedIn', since: at('05:50'), recordedBy: supervisor.account.id }
+      {
+        employeeId: mine.ana.id,
+        name: 'Ana Ruvo',
+        reason: 'clockedIn',
+        since: at('05:50'),
+        recordedBy: supervisor.account.id
+      }
     ])
   })
 

@@ -64,7 +64,8 @@ describe('signing a visitor out', () => {
   it('twice leaves the first to arrive standing', async () => {
     const visit = await signInVisitor({ outAt: at('16:00') })
 
-    expect(await store(otherGate, 'visits', { ...visit, outAt: at('15:00'), signedOutBy: otherGate.account.id })).toEqual(visit)
+    const signedOutAgain = { ...visit, outAt: at('15:00'), signedOutBy: otherGate.account.id }
+    expect(await store(otherGate, 'visits', signedOutAgain)).toEqual(visit)
   })
 
   it('is not undone by the sign-in arriving again', async () => {

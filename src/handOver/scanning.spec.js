@@ -32,7 +32,10 @@ it('keeps its progress when a code from another showing comes between', () => {
   expect(scanAll([CODES[0], other, ...CODES.slice(1)]).isComplete).toBe(true)
 })
 
-it.each([['old', 2 * MINUTE], ['ahead of the clock', -2 * MINUTE]])('is not complete on codes that are 2 minutes %s', (_, ageMs) => {
+it.each([
+  ['old', 2 * MINUTE],
+  ['ahead of the clock', -2 * MINUTE]
+])('is not complete on codes that are 2 minutes %s', (_, ageMs) => {
   expect(scanAll(CODES, NOW + ageMs)).toMatchObject({ isStale: true, isComplete: false })
 })
 
@@ -46,7 +49,8 @@ it('can be finished ten minutes after it was begun', () => {
 })
 
 it('has every open entry whenever it is complete, however they opened and closed meanwhile', () => {
-  const steps = fc.array(fc.record({ flips: fc.option(fc.nat(19), { freq: 2 }), isRead: fc.nat(4).map(Boolean) }), { minLength: 80 })
+  const anyStep = fc.record({ flips: fc.option(fc.nat(19), { freq: 2 }), isRead: fc.nat(4).map(Boolean) })
+  const steps = fc.array(anyStep, { minLength: 80 })
   let completions = 0
 
   fc.assert(fc.property(anyHandOver({ fewest: 20, most: 20 }), steps, ({ entries, ...handOver }, steps) => {

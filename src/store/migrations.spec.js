@@ -30,7 +30,10 @@ async function openAgain () {
   store = await openStore(device)
 }
 
-describe.each([['at the first start', () => {}], ['once it has been written back', openAgain]])('version 1, %s', (_, then) => {
+describe.each([
+  ['at the first start', () => {}],
+  ['once it has been written back', openAgain]
+])('version 1, %s', (_, then) => {
   beforeEach(async () => {
     jest.useFakeTimers()
     const phone = createCoreDevice({ fetch, now: () => Date.parse(NOW) })

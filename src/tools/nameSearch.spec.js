@@ -38,5 +38,6 @@ it('finds nobody in an empty list', () => {
 it('finds each item by its own text, whatever the others hold', () => {
   const anyText = fc.string({ unit: fc.constantFrom(...'aBéñß [].*\\-\n\r\t\u00a0\u0301王') })
 
-  fc.assert(fc.property(fc.array(anyText), (texts) => texts.every((text) => search(texts, text).includes(text))), { seed: 1 })
+  const findsEach = (texts) => texts.every((text) => search(texts, text).includes(text))
+  fc.assert(fc.property(fc.array(anyText), findsEach), { seed: 1 })
 })

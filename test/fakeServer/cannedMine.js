@@ -16,8 +16,9 @@ export const south = withId({ name: 'South Decline', geofence: [], toleranceM: 3
 export const drillers = withId({ siteId: north.id, name: 'Drillers' })
 export const fitters = withId({ siteId: north.id, name: 'Fitters' })
 
-export const newEmployee = (fullName, particulars) =>
-  withId({ number: `E${lastId}`, fullName, homeSiteId: north.id, crewId: null, active: true, isContractor: false, ...particulars })
+export const newEmployee = (fullName, particulars) => withId({
+  number: `E${lastId}`, fullName, homeSiteId: north.id, crewId: null, active: true, isContractor: false, ...particulars
+})
 
 export const ana = newEmployee('Ana Ruvo', { crewId: drillers.id })
 export const ben = newEmployee('Ben Okoro', { crewId: drillers.id })
@@ -54,8 +55,14 @@ export const faceOf = ({ id }) =>
   Array.from({ length: FACE_VECTOR_LENGTH }, (_, index) => index === Number(id.slice(-12)) % FACE_VECTOR_LENGTH ? 1 : 0)
 
 const LONG_AGO = '2020-01-06T08:00:00.000Z'
-const templateOf = (employee) =>
-  withId({ employeeId: employee.id, vector: faceOf(employee), version: 1, modelId: FACE_MODEL_ID, enrolledAt: LONG_AGO, receivedAt: LONG_AGO })
+const templateOf = (employee) => withId({
+  employeeId: employee.id,
+  vector: faceOf(employee),
+  version: 1,
+  modelId: FACE_MODEL_ID,
+  enrolledAt: LONG_AGO,
+  receivedAt: LONG_AGO
+})
 
 /** What the fake server starts with, by route. Carl has no face enrolled. */
 export const CANNED_RECORDS = {

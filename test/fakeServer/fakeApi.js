@@ -49,7 +49,9 @@ export function createFakeApi ({ now = () => Date.now(), startingRecords = CANNE
 
   function store (route, posted) {
     const held = find(route, posted.id)
-    if (held && contradictedFields(route, held, posted).length > 0) return refusal(409, 'conflict', 'That is held otherwise.')
+    if (held && contradictedFields(route, held, posted).length > 0) {
+      return refusal(409, 'conflict', 'That is held otherwise.')
+    }
     const { record, blocked } = applyPost(route, held ?? { ...posted, receivedAt: serverTime() }, posted)
     if (blocked.length > 0) return refusal(409, 'tooLate', 'That came too late.')
 
@@ -59,7 +61,8 @@ export function createFakeApi ({ now = () => Date.now(), startingRecords = CANNE
     publish(route, record)
 
     if (route === 'call-outs') {
-      mergeCallOuts(records(route).filter(({ tunnelId }) => tunnelId === record.tunnelId)).forEach((each) => publish(route, each))
+      const ofTunnel = records(route).filter(({ tunnelId }) => tunnelId === record.tunnelId)
+      mergeCallOuts(ofTunnel).forEach((each) => publish(route, each))
     }
     return { status: held ? 200 : 201, body: find(route, record.id) }
   }

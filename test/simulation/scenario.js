@@ -30,7 +30,8 @@ export const namesOn = async (handset) => namesByList(await rowsOn(handset))
 export const alarmsOn = async (handset) =>
   (await handset.select(selectRingingAlarms)).map(({ kind, people }) => ({ [kind]: people.map(({ name }) => name) }))
 
-export const serverRoll = async (handset, callOut) => (await handset.dispatch(callAsUser(`/call-outs/${callOut.id}/roll`))).body
+export const serverRoll = async (handset, callOut) =>
+  (await handset.dispatch(callAsUser(`/call-outs/${callOut.id}/roll`))).body
 
 export const loseSignal = (...handsets) => handsets.forEach(({ world }) => world.setFlightMode(true))
 export const regainSignal = (...handsets) => handsets.forEach(({ world }) => world.setFlightMode(false))

@@ -1,6 +1,6 @@
 import { webcrypto } from 'node:crypto'
 
-export function createBroadcast () {
+function createBroadcast () {
   const listeners = new Set()
   return {
     listen (listener) {
@@ -46,7 +46,8 @@ export function createCoreDevice ({ fetch = (...request) => globalThis.fetch(...
       write: async (text) => { world.keychainText = text }
     },
     network: {
-      fetch: (url, init) => world.isInFlightMode ? Promise.reject(new TypeError('Network request failed')) : fetch(url, init),
+      fetch: (url, init) =>
+        world.isInFlightMode ? Promise.reject(new TypeError('Network request failed')) : fetch(url, init),
       watch (listener) {
         listener(!world.isInFlightMode)
         return connection.listen(listener)

@@ -8,7 +8,9 @@ const standIn = (testID) => (props) => <View testID={testID} {...props} />
 /** A whole device, for tests that render screens. */
 export function createTestDevice () {
   const { device, world } = createCoreDevice()
-  Object.assign(world, { permissions: { camera: 'granted', location: 'granted' }, settingsOpened: 0, vibrations: [], wakeLocks: 0 })
+  Object.assign(world, {
+    permissions: { camera: 'granted', location: 'granted' }, settingsOpened: 0, vibrations: [], wakeLocks: 0
+  })
   const vibrate = (pattern) => () => { world.vibrations.push(pattern) }
 
   Object.assign(device, {

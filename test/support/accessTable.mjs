@@ -79,6 +79,7 @@ export async function loadAccessTable ({ mine, signIn }) {
 
   return [...apiRows, ...CONSOLE_ROWS].map((row) => {
     const [method, pattern] = row.route.split(' ')
-    return { method, pattern, path: pattern.replace(/:\w+/g, mine.ana.id), isConsole: pattern.startsWith('/console'), ...row }
+    const path = pattern.replace(/:\w+/g, mine.ana.id)
+    return { method, pattern, path, isConsole: pattern.startsWith('/console'), ...row }
   })
 }

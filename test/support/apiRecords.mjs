@@ -22,7 +22,9 @@ export function recordsFor (mine, { tunnel = mine.tunnelA, employee = mine.ana }
     callOut: maker({ tunnelId, startedAt: at('14:00'), state: 'open' }),
     rollEntry: maker({ employeeId, outAt: at('14:05'), method: 'manual' }),
     leaveRequest: maker({ employeeId, type: 'Annual', startDate: '2027-06-01', endDate: '2027-06-10', status: 'pending' }),
-    faceTemplate: maker({ employeeId, vector: Array(FACE_VECTOR_LENGTH).fill(0.0883883), version: 1, enrolledAt: at('05:00') }),
+    faceTemplate: maker({
+      employeeId, vector: Array(FACE_VECTOR_LENGTH).fill(0.0883883), version: 1, enrolledAt: at('05:00')
+    }),
     visit: maker({
       siteId: mine.north.id,
       kind: 'external',

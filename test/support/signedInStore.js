@@ -2,7 +2,7 @@ import { openStore } from '../../src/store'
 import { signIn } from '../../src/store/session'
 import { chooseServer, syncOnce } from '../../src/store/sync'
 
-/** The app's real store on a new device, taken through Server setup, Sign-in and a first sync. Its timers are not running. */
+/** The app's real store on a new device, taken through Server setup, Sign-in and a first sync. No timer runs. */
 export async function signedInStore (device, { employeeNumber, password }) {
   const store = await openStore(device)
   await store.dispatch(chooseServer('https://adit.test'))

@@ -3,7 +3,9 @@ import { HttpResponse } from 'msw'
 
 import { server, signedInHandset } from '../../../test/acceptance/harness'
 import { ana, ben, gateOfficer, north, otherSupervisor, south, supervisor, tunnelA, worker } from '../../../test/fakeServer'
-import { clockIn, flush, handTo, intercept, queueOf, restart, select, skipAhead, sync } from '../../../test/support/storeSteps'
+import {
+  clockIn, flush, handTo, intercept, queueOf, restart, select, skipAhead, sync
+} from '../../../test/support/storeSteps'
 import { selectTemplates } from '../faces'
 import { selectSite, selectTunnel } from '../roster'
 import { selectAccount, selectWhySessionEnded } from '.'
@@ -71,7 +73,8 @@ describe('a shared handset', () => {
     await restart(handset)
     await handTo(handset, worker)
 
-    expect(first).toMatchObject({ id: expect.stringMatching(/^[\da-f-]{36}$/), secret: expect.stringMatching(/^.{32,128}$/) })
+    expect(first)
+      .toMatchObject({ id: expect.stringMatching(/^[\da-f-]{36}$/), secret: expect.stringMatching(/^.{32,128}$/) })
     expect(handsetInLastRequest()).toEqual(first)
   })
 

@@ -51,7 +51,8 @@ export function deedsOf ({ site, tunnel, supervisor, superintendent, gateOfficer
       onCallOut((callOutId) => markOut({ callOutId, person: { employeeId: id }, method: 'manual' })),
       `${name} marked out`, `${name} punched by a mark-out`),
     undoMarkOut: ({ id, name }) => deed(superintendent,
-      onRecord('roll-entries', ['employeeId', id], (rollEntryId) => undoMarkOut({ person: { employeeId: id }, rollEntryId })),
+      onRecord('roll-entries', ['employeeId', id], (rollEntryId) =>
+        undoMarkOut({ person: { employeeId: id }, rollEntryId })),
       `${name} put back`),
     clear: () => deed(superintendent,
       onCallOut((callOutId, state) => clearTunnel({ callOutId, shownHandsets: selectRecords(state, 'handsets') })),

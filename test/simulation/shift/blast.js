@@ -54,7 +54,9 @@ export async function helpAtTheRoll (shift, handset) {
 async function scanSomeSilentHandsets ({ chance, handsets, oracle }, handset) {
   const silent = await handset.silentHandsets()
   for (const other of handsets.filter(({ id }) => silent.some((each) => each.id === id))) {
-    if (chance.of(RATES.silentHandsetIsScanned)) for (const entry of await handset.scan(other)) oracle.scanned(handset, entry)
+    if (chance.of(RATES.silentHandsetIsScanned)) {
+      for (const entry of await handset.scan(other)) oracle.scanned(handset, entry)
+    }
   }
 }
 
@@ -63,7 +65,7 @@ function judgeClear (shift, clear) {
   shift.clears.push(inside.map((person) => ({ name: person.name, verdict: verdictOn(person, shift, clear) })))
 }
 
-/** True if the call-out is over. The superintendent is in a hurry, and heeds Unaccounted only when the app refuses to clear. */
+/** True if the call-out is over. The superintendent is in a hurry, and heeds Unaccounted only when a clear is refused. */
 async function tryToClear (shift, handset, callOut) {
   await handset.openConfirmation()
   await scanSomeSilentHandsets(shift, handset)

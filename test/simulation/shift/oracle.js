@@ -81,7 +81,7 @@ export function createOracle (now) {
       deliver(handset, entry.reason === 'markOutUndone' ? undoIdOf(entry.id) : entry.id)
     },
 
-    /** For someone inside, the `evidence` is 'held' by this handset, or 'elsewhere' in the `missing` notes, or says why not. */
+    /** For someone inside, the `evidence` is 'held' here, or 'elsewhere' in the `missing` notes, or says why not. */
     evidenceOf (person, handset) {
       const signs = signsOf(crossingsOf(person))
       const isHeld = ({ id, madeOn }) => madeOn === handset || deliveries.has(`${id} to ${handset.name}`)

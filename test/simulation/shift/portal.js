@@ -47,7 +47,8 @@ async function recordCrossing (shift, person, direction) {
   const shown = await directionOnScreen(shift, handset, person, direction)
   if (person.visitId) return [await see(handset, person, shown, 'visitor')]
   if (chance.of(RATES.faceNotRecognised)) return [await see(handset, person, shown, 'notRecognised')]
-  return shown === 'in' ? clockIn(shift, handset, person) : clockOut(shift, handset, person, { isComingOut: direction === 'out' })
+  if (shown === 'in') return clockIn(shift, handset, person)
+  return clockOut(shift, handset, person, { isComingOut: direction === 'out' })
 }
 
 /** Someone who came out with no accepted punch asks for one later, since their wage depends on it. */

@@ -5,10 +5,10 @@ import { personIdOf } from '@adit/rules'
 import { advanceScan, advanceShowing, codeOnShow, NOTHING_SCANNED, readCode, startShowing } from '../../../src/handOver'
 import { confirmPunch, selectOffersSeenOut } from '../../../src/store/punches'
 import {
-  cancelCallOut, clearTunnel, makeHandOver, markOut, recordSighting, reopenTunnel, selectCallOuts, selectOpenCallOut,
-  selectRoll, selectSilentHandsets, selectStanding, startCallOut, syncBriefly, takeHandOver, undoMarkOut
+  cancelCallOut, clearTunnel, makeHandOver, markOut, recordSighting, reopenTunnel, selectCallOuts, selectNamedRows,
+  selectOpenCallOut, selectRoll, selectSilentHandsets, selectStanding, startCallOut, syncBriefly, takeHandOver,
+  undoMarkOut
 } from '../../../src/store/roll'
-import { selectNamedRows } from '../../../src/store/roll/lists'
 import { readClock } from '../../../src/store/time'
 import { signVisitorIn, signVisitorOut } from '../../../src/store/visits'
 import { AT_THE_PORTAL } from '../../fakeServer/cannedMine'

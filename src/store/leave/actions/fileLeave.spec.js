@@ -18,7 +18,8 @@ it('names who filed and who withdrew', async () => {
 
   await store.dispatch(withdrawLeave(id))
 
-  expect(requests()).toMatchObject([{ employeeId: ana.id, filedBy: supervisor.account.id, withdrawnBy: supervisor.account.id }])
+  expect(requests())
+    .toMatchObject([{ employeeId: ana.id, filedBy: supervisor.account.id, withdrawnBy: supervisor.account.id }])
 })
 
 it('refuses leave for someone in another crew', async () => {

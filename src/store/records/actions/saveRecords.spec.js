@@ -150,7 +150,8 @@ describe('a save writes only what changed', () => {
     const { id } = await clockIn(handset, ben)
 
     const keys = write.mock.calls.flatMap(([entries]) => Object.keys(entries))
-    expect(keys.sort()).toEqual([`record/punches/${id}`, 'slice/handset', `spare/record/punches/${id}`, 'spare/slice/handset'])
+    expect(keys.sort())
+      .toEqual([`record/punches/${id}`, 'slice/handset', `spare/record/punches/${id}`, 'spare/slice/handset'])
   })
 
   it('which is as many bytes with 5,000 queued as with 1,000', async () => {

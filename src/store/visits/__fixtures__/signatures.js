@@ -1,4 +1,5 @@
-const curve = (from, to) => `<path d="M ${from} C ${from} ${to} ${to}" stroke-width="3.000" stroke="#0B0C0D" fill="none"></path>`
+const curve = (from, to) =>
+  `<path d="M ${from} C ${from} ${to} ${to}" stroke-width="3.000" stroke="#0B0C0D" fill="none"></path>`
 
 const shapesOf = (points) => points.length > 1
   ? points.slice(1).map((point, index) => curve(points[index], point))

@@ -1,7 +1,9 @@
 import { HOUR } from '@adit/rules'
 
 import { server, signedInHandset, timeToday } from '../../../../test/acceptance/harness'
-import { gateOfficer, ines, north, otherGateOfficer, PASSWORD, south, supervisor, tunnelA } from '../../../../test/fakeServer'
+import {
+  gateOfficer, ines, north, otherGateOfficer, PASSWORD, south, supervisor, tunnelA
+} from '../../../../test/fakeServer'
 import { selectQueue } from '../../records'
 import { recordSighting, selectUndergroundCount } from '../../roll'
 import { signIn } from '../../session'
@@ -11,7 +13,12 @@ import { selectVisit } from '../selectors'
 import { extendStay, signVisitorIn, signVisitorOut } from './keepGate'
 
 const FORM = {
-  siteId: north.id, kind: 'external', name: 'Priya Govender', company: 'Strata', signatureSvg: SIGNATURE, departure: { hours: 2 }
+  siteId: north.id,
+  kind: 'external',
+  name: 'Priya Govender',
+  company: 'Strata',
+  signatureSvg: SIGNATURE,
+  departure: { hours: 2 }
 }
 
 const takeOver = ({ employee }) => signIn({ employeeNumber: employee.number, password: PASSWORD })
@@ -73,14 +80,16 @@ describe('extending', () => {
   ])('is refused %s', async (_, departure, expectedOutAt) => {
     const { dispatch, visitId } = await gateWithVisitor()
 
-    await expect(dispatch(extendStay({ visitId, departure }))).rejects.toMatchObject({ details: { problems: { expectedOutAt } } })
+    await expect(dispatch(extendStay({ visitId, departure })))
+      .rejects.toMatchObject({ details: { problems: { expectedOutAt } } })
   })
 
   it('is refused once the visitor has left', async () => {
     const { dispatch, visitId } = await gateWithVisitor()
     await dispatch(signVisitorOut(visitId))
 
-    await expect(dispatch(extendStay({ visitId, departure: { hours: 1 } }))).rejects.toMatchObject({ kind: 'visitorHasLeft' })
+    await expect(dispatch(extendStay({ visitId, departure: { hours: 1 } })))
+      .rejects.toMatchObject({ kind: 'visitorHasLeft' })
   })
 })
 
@@ -96,7 +105,8 @@ describe('signing out', () => {
   it('closes the tunnel entry that a shared handset holds for the visitor', async () => {
     const { dispatch, getState, visitId, visit } = await gateWithVisitor()
     await dispatch(takeOver(supervisor))
-    const entry = await dispatch(recordSighting({ tunnelId: tunnelA.id, person: { visitId }, direction: 'in', reason: 'visitor' }))
+    const sighting = { tunnelId: tunnelA.id, person: { visitId }, direction: 'in', reason: 'visitor' }
+    const entry = await dispatch(recordSighting(sighting))
     await dispatch(takeOver(gateOfficer))
 
     await dispatch(signVisitorOut(visitId))
