@@ -1,6 +1,6 @@
 import { MINUTE } from '@adit/rules'
 
-import { server, signedInHandset, wait } from '../../test/acceptance/harness'
+import { fillStorage, server, signedInHandset, wait } from '../../test/acceptance/harness'
 import { ana, ben, newEmployee, SERVER_URL, supervisor } from '../../test/fakeServer'
 import { clockIn, flush, listOf, queueOf, restart, seeGoingIn, select, sync } from '../../test/support/storeSteps'
 import { migrations, STORAGE_VERSION } from './migrations'
@@ -141,7 +141,7 @@ describe('an entry that cannot be read', () => {
 
   it('does not keep the app shut when the disk is full', async () => {
     tear(key)
-    jest.spyOn(handset.device.storage, 'write').mockRejectedValue(new Error('The disk is full'))
+    fillStorage(handset)
 
     await restart(handset)
 

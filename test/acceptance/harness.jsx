@@ -5,11 +5,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 import { App } from '../../src/App'
 import { readingOf } from '../../src/face/__fixtures__/readings'
-import { openStore } from '../../src/store'
-import { signIn } from '../../src/store/session'
-import { chooseServer, syncOnce } from '../../src/store/sync'
-import { faceOf, PASSWORD, SERVER_URL, startFakeServer } from '../fakeServer'
+import { faceOf, PASSWORD, startFakeServer } from '../fakeServer'
 import { createTestDevice } from '../standIns/testDevice'
+import { signedInStore } from '../support/signedInStore'
 
 /** Monday 1 March 2027, by the phone's own time zone. */
 export const timeToday = (time) => new Date(`2027-03-01T${time}`)
@@ -63,11 +61,7 @@ export async function happen (event) {
 /** A handset that is signed in and synced but not rendered. A test acts on it through `store`. */
 export async function signedInHandset (user) {
   const phone = newPhone()
-  const store = await openStore(phone.device)
-  await store.dispatch(chooseServer(SERVER_URL))
-  await store.dispatch(signIn({ employeeNumber: user.employee.number, password: PASSWORD }))
-  await store.dispatch(syncOnce())
-  await store.dispatch((dispatch, getState, { disk }) => disk.flush())
+  const store = await signedInStore(phone.device, { employeeNumber: user.employee.number, password: PASSWORD })
   return { ...phone, store }
 }
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 
 import { recordSighting } from '../../src/store/roll'
 import { ana, otherSupervisor, SERVER_URL, supervisor, tunnelA } from '../fakeServer'
+import { skipAhead } from '../support/storeSteps'
 import { happen, launch, launchAs, press, relaunch, server, signedInHandset, signInAs, type, wait } from './harness'
 
 const seenGoingIn = recordSighting({
@@ -10,7 +11,6 @@ const seenGoingIn = recordSighting({
 })
 
 const homeOf = (user) => screen.queryByRole('heading', { name: user.employee.fullName })
-const skipAhead = (ms) => jest.setSystemTime(Date.now() + ms)
 
 async function openSignIn () {
   await launch()

@@ -6,7 +6,7 @@ import { HUGE_SIGNATURE, padMarkup, SIGNATURE } from '../../src/store/visits/__f
 import { colors } from '../../src/styles'
 import { ana, gateOfficer, ines, north, south } from '../fakeServer'
 import { pickFromRoster, pickMoment } from './formSteps'
-import { happen, launchAs, press, relaunch, server, timeToday, type, wait } from './harness'
+import { fillStorage, happen, launchAs, press, relaunch, server, timeToday, type, wait } from './harness'
 
 const onPad = (event, value) => happen(() => fireEvent(screen.getByTestId('signature-pad'), event, value))
 const sign = (markup) => onPad('change', markup)
@@ -243,8 +243,7 @@ describe('leaving the form', () => {
   })
 
   it('does not happen when the save fails', async () => {
-    const { device } = await openFilledForm()
-    device.storage.write = () => Promise.reject(new Error('The disk is full'))
+    fillStorage(await openFilledForm())
 
     await press('Sign in')
 

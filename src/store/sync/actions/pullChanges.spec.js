@@ -1,7 +1,7 @@
 import { DAY } from '@adit/rules'
 import { HttpResponse } from 'msw'
 
-import { server, settle, signedInHandset } from '../../../../test/acceptance/harness'
+import { fillStorage, server, settle, signedInHandset } from '../../../../test/acceptance/harness'
 import { ana, ben, gateOfficer, newEmployee, superintendentA, supervisor, tunnelA } from '../../../../test/fakeServer'
 import {
   admitVisitor, clockIn, flush, intercept, listOf, queueOf, restart, see, select, skipAhead, sync
@@ -71,7 +71,7 @@ it('is not online until it has read the last page', async () => {
 
 it('asks again after a restart for a page that it could not store', async () => {
   server.publish('employees', zola)
-  jest.spyOn(handset.device.storage, 'write').mockRejectedValue(new Error('The disk is full'))
+  fillStorage(handset)
   await sync(handset)
   await expect(flush(handset)).rejects.toThrow()
 
