@@ -108,7 +108,8 @@ describe('a settled shift', () => {
   it('is not sent again for a late shift of the day before', async () => {
     const [entry] = await settledShift()
     const readOn = await followFromNow(superintendent)
-    const dayBefore = (direction, time) => ({ route: 'punches', record: make.punch({ direction, at: at(time, { daysAgo: 8 }) }) })
+    const dayBefore = (direction, time) =>
+      ({ route: 'punches', record: make.punch({ direction, at: at(time, { daysAgo: 8 }) }) })
     await supervisor.post('/batch', { items: [dayBefore('in', '05:50'), dayBefore('out', '15:00')] })
 
     expect((await readOn()).idsAt('punches')).not.toContain(entry.id)
@@ -155,7 +156,9 @@ describe('the clears of last week', () => {
     const clears = [await clearOf(7), await clearOf(6), await clearOf(5)]
     const shiftUntil = (end, daysAgo) => [['in', '05:50'], ['out', end]]
       .map(([direction, time]) => ({ route: 'punches', record: make.punch({ direction, at: at(time, { daysAgo }) }) }))
-    await supervisor.post('/batch', { items: [...shiftUntil('13:00', 7), ...shiftUntil('15:00', 6), ...shiftUntil('13:00', 5)] })
+    await supervisor.post('/batch', {
+      items: [...shiftUntil('13:00', 7), ...shiftUntil('15:00', 6), ...shiftUntil('13:00', 5)]
+    })
 
     expect(await Promise.all(clears.map(isContested))).toEqual([false, true, false])
   })
@@ -168,7 +171,8 @@ describe('whatever days of punches arrive, in whatever order', () => {
   )
   const itemOf = ({ direction, hoursAgo }) =>
     ({ route: 'punches', record: make.punch({ direction, at: toInstant(Date.parse(at('23:00')) - hoursAgo * HOUR) }) })
-  const listFrom = (punches) => standingsIn(tunnel.id, punches.map((record) => ({ route: 'punches', record })))[0]?.list ?? null
+  const listFrom = (punches) =>
+    standingsIn(tunnel.id, punches.map((record) => ({ route: 'punches', record })))[0]?.list ?? null
 
   async function upload (punches) {
     const { body } = await supervisor.post('/batch', { items: punches.map(itemOf) })
@@ -186,7 +190,8 @@ describe('whatever days of punches arrive, in whatever order', () => {
   })
 
   function pruned (punches) {
-    const trips = finishedTrips(tunnel.id, punches.map((record) => ({ route: 'punches', record })), Date.now() - HANDSET_KEEPS_MS)
+    const held = punches.map((record) => ({ route: 'punches', record }))
+    const trips = finishedTrips(tunnel.id, held, Date.now() - HANDSET_KEEPS_MS)
     return punches.filter(({ id }) => !trips.some(({ ids }) => ids.includes(id)))
   }
 
