@@ -22,7 +22,7 @@ const RECORDS = {
   },
   sightings: {
     make: { by: 'capturedBy', at: 'at' },
-    stated: ['employeeId', 'visitId', 'tunnelId', 'direction', 'reason', ...ORDERING],
+    stated: ['employeeId', 'visitId', 'name', 'tunnelId', 'direction', 'reason', ...ORDERING],
     later: []
   },
   'roll-entries': {

@@ -104,6 +104,8 @@ create table sightings (
   employee_id uuid references employees,
   -- No foreign key: a visitor stays on the roll even when the gate's record is late or was refused.
   visit_id uuid,
+  -- Typed at the tunnel, for a visitor whose sign-in had not reached the handset.
+  name text,
   direction text not null check (direction in ('in', 'out')),
   at timestamptz not null,
   reason text,
@@ -113,6 +115,7 @@ create table sightings (
   is_in_long_trip boolean generated always as (is_long_before(needed_until, least(at, received_at))) stored,
   check (num_nonnulls(employee_id, visit_id) = 1)
 );
+create index on sightings (visit_id) where name is not null;
 create index on sightings (employee_id, at);
 create index on sightings (tunnel_id, needed_until);
 create index on sightings (tunnel_id, needed_until) where is_in_long_trip;

@@ -18,7 +18,10 @@ export async function withNames (db, rows) {
     select employees.id, full_name as name, number, crews.name as group
     from employees left join crews on crews.id = crew_id where employees.id = any(${ids})
     union all
-    select id, name, null, company from visits where id = any(${ids})`)
+    select id, name, null, company from visits where id = any(${ids})
+    union all
+    select visit_id, name, null, null from sightings
+    where visit_id = any(${ids}) and name is not null and not exists (select from visits where id = visit_id)`)
   const people = new Map(found.map(({ id, ...person }) => [id, person]))
 
   return rows

@@ -168,6 +168,12 @@ describe('the roll of a call-out at 14:00', () => {
     expect(await names()).toEqual({ unaccounted: ['Visitor, name not yet received'] })
   })
 
+  it('has a visitor by the name that was typed at the tunnel', async () => {
+    await see('in', '11:00', { employeeId: null, visitId: randomUUID(), name: 'Otto Berg' })
+
+    expect(await names()).toEqual({ unaccounted: ['Otto Berg'] })
+  })
+
   it('stops following the tunnel once it is cancelled', async () => {
     await store(superintendent, 'call-outs', { ...callOut, state: 'cancelled', cancelledAt: at('14:25') })
     await Promise.all([clock('in', '05:50'), clock('out', '15:00'), clock('in', '15:00', { employeeId: mine.ben.id })])

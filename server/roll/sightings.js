@@ -9,6 +9,6 @@ export const sightings = defineKind({
   table: 'sightings',
   summary: 'Says that someone was seen going in or coming out, with no punch.',
   required: { tunnelId: uuid, direction: oneOf('in', 'out'), at: instant },
-  optional: { employeeId: uuid, visitId: uuid, reason: text(LIMITS.reasonLength), capturedBy: uuid, closes },
+  optional: { employeeId: uuid, visitId: uuid, name: text(), reason: text(LIMITS.reasonLength), capturedBy: uuid, closes },
   ...recordedAtTunnel
 })

@@ -75,6 +75,20 @@ describe('picking a name', () => {
     expect(await listOf(phone, visit)).toBe('unaccounted')
   })
 
+  it('lists a visitor whose name was typed, so that they can be seen coming out', async () => {
+    await openClock()
+    await press('Pick name')
+    await press(/^Visitor/, 'radio')
+    await type('Visitor\'s name', 'Otto Berg')
+    await pick('Use “Otto Berg”')
+    await press('Seen going in')
+
+    await press('Pick name')
+    await press(/^Visitor/, 'radio')
+
+    expect(screen.getByRole('button', { name: /^Otto Berg/ })).toBeOnTheScreen()
+  })
+
   it('shows a failed save, and can try it again', async () => {
     const freeStorage = fillStorage(await openClock())
     await press('Pick name')

@@ -183,6 +183,18 @@ describe('a name added at the roll', () => {
 
     expect(server.records('sightings')).toMatchObject([{ visitId: visit.id, direction: 'in', reason: 'addedAtRoll' }])
   })
+
+  it('can be typed, for a visitor whose sign-in has not reached the handset', async () => {
+    await startRoll(await offlineHandset(superintendentA))
+    await pressInTurn('More actions', /^Add a name/)
+    await press('Visitor', 'radio')
+
+    await type('Visitor\'s name', 'Otto Berg')
+    await pressInTurn('Use “Otto Berg”', 'Add to the roll')
+
+    expect(counts()).toBe(ONE_UNACCOUNTED)
+    expect(button('Mark out: Otto Berg')).toBeOnTheScreen()
+  })
 })
 
 describe('the offline warning', () => {

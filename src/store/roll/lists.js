@@ -12,7 +12,7 @@ export const LISTS = ['inside', 'unaccounted', 'confirmedOut']
 /** A roll follows its tunnel until the call-out is cancelled or the tunnel is reopened. */
 export const hasLiveRoll = (callOut) => callOut.state === 'open' || keepsTunnelClosed(callOut)
 
-const NAMING_ROUTES = ['employees', 'crews', 'visits', HANDED_OVER]
+const NAMING_ROUTES = ['employees', 'crews', 'visits', 'sightings', HANDED_OVER]
 
 /** The part of the state that names come from. It stays the same object while the clock ticks and punches arrive. */
 const selectNamingState = createSelector(

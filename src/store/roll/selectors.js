@@ -27,7 +27,9 @@ export function selectPerson (state, person) {
   const employee = selectEmployee(state, person.employeeId)
   if (employee) return { name: employee.fullName, number: employee.number, group: selectCrew(state, employee.crewId)?.name }
 
-  return { name: selectRecordsOfPerson(state, HANDED_OVER, personIdOf(person)).find(({ name }) => name)?.name }
+  // A name that was typed, or scanned, travels with the entry.
+  const entries = ['sightings', HANDED_OVER].flatMap((route) => selectRecordsOfPerson(state, route, personIdOf(person)))
+  return { name: [person, ...entries].find(({ name }) => name)?.name }
 }
 
 /** The other clocking handsets of the tunnel's site that have not been heard, through the server or by a scan. */

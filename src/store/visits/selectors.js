@@ -2,6 +2,7 @@ import { isOverstayed, seesVisits } from '@adit/rules'
 import { createSelector } from '@reduxjs/toolkit'
 
 import { selectPreferences } from '../preferences'
+import { sortByName } from '../../tools/sortByName'
 import { selectRecord, selectRecords } from '../records'
 import { selectStanding } from '../roll'
 import { selectEmployeesByName, selectOwnSites, selectSiteTunnels } from '../roster'
@@ -51,3 +52,17 @@ export const selectPossibleVisitors = createSelector([selectLocalsAndOthers], ({
 
 /** The same people, those of the account's sites first. */
 export const selectPossibleHosts = createSelector([selectLocalsAndOthers], ({ locals, others }) => locals.concat(others))
+
+/** Each { id, name, company } who is on a site, by the gate's sign-in or by a name typed at one of its tunnels. */
+export const selectKnownVisitors = createSelector(
+  [selectVisitsOnSite, (state) => selectRecords(state, 'sightings'), selectSiteTunnels, (state, siteId) => siteId],
+  (visits, sightings, tunnels, siteId) => {
+    const tunnelIds = tunnels.filter((tunnel) => tunnel.siteId === siteId).map(({ id }) => id)
+    const typed = sightings
+      .filter(({ visitId, name, tunnelId }) => visitId && name && tunnelIds.includes(tunnelId))
+      .map(({ visitId, name }) => ({ id: visitId, name }))
+
+    const all = [...typed, ...visits.filter((visit) => visit.siteId === siteId)]
+    return sortByName([...new Map(all.map((visitor) => [visitor.id, visitor])).values()])
+  }
+)
