@@ -1,4 +1,4 @@
-import { plural } from '../console/format.js'
+import { plural } from '../format.js'
 import { malformed } from '../http/Refusal.js'
 import { BadRows, importRoster, lineOnCrew, lineOnEmployee, previewRoster, totalsOf } from '../imports/index.js'
 import { DRY_RUN, print, printNotes, readNamedFile, section } from './terminal.js'

@@ -6,7 +6,7 @@ import { Eta } from 'eta'
 
 import { ROLE_NAMES } from './accounts/accounts.js'
 import { takeMessage } from './flash.js'
-import * as format from './format.js'
+import * as format from '../format.js'
 
 const CONSOLE_FOLDER = fileURLToPath(new URL('.', import.meta.url))
 const APP_ASSETS_FOLDER = fileURLToPath(new URL('../../assets', import.meta.url))

@@ -1,4 +1,4 @@
-import { count } from '../console/format.js'
+import { count } from '../format.js'
 import { Refusal } from '../http/Refusal.js'
 
 const LONGEST_QUOTE = 80

@@ -1,7 +1,7 @@
 import { isValid } from 'date-fns/isValid'
 import { parseISO } from 'date-fns/parseISO'
 
-import { dateTime, plural } from '../format.js'
+import { dateTime, plural } from '../../format.js'
 
 function lastContact (lastHeardAt, timeZone) {
   if (lastHeardAt === null) return 'never heard from'

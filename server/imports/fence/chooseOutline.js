@@ -1,6 +1,6 @@
 import { LIMITS } from '@adit/rules'
 
-import { plural } from '../../console/format.js'
+import { plural } from '../../format.js'
 import { tooManyOutlines } from '../files/pastLimits.js'
 import { IMPORT_LIMITS } from '../limits.js'
 import { quoted, unreadable } from '../wording.js'

@@ -2,7 +2,7 @@ import { fencePolygon, flatMapAround } from '@adit/rules'
 import { area } from '@turf/area'
 import { centroid } from '@turf/centroid'
 
-import { plural } from '../../console/format.js'
+import { plural } from '../../format.js'
 
 const M2_PER_HECTARE = 10_000
 const M2_PER_KM2 = 1_000_000

@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib'
 import { Open } from 'unzipper-esm'
 
-import { fileSize } from '../../console/format.js'
+import { fileSize } from '../../format.js'
 import { Refusal } from '../../http/Refusal.js'
 import { tooLarge, unreadable } from '../wording.js'
 import { startsWithBytes } from './bytes.js'

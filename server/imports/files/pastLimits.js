@@ -1,6 +1,6 @@
 import { LIMITS } from '@adit/rules'
 
-import { count, fileSize } from '../../console/format.js'
+import { count, fileSize } from '../../format.js'
 import { IMPORT_LIMITS } from '../limits.js'
 import { tooLarge } from '../wording.js'
 

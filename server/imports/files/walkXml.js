@@ -1,6 +1,6 @@
 import { decode, Parser } from 'saxen'
 
-import { fileSize } from '../../console/format.js'
+import { fileSize } from '../../format.js'
 import { IMPORT_LIMITS } from '../limits.js'
 import { tooLarge, unreadable } from '../wording.js'
 import { nestedTooDeep } from './pastLimits.js'

@@ -1,4 +1,4 @@
-import { count, plural } from '../../console/format.js'
+import { count, plural } from '../../format.js'
 
 export const totalsOf = ({ added, changed, unchanged, newCrews }) =>
   `${count(added.length)} added, ${count(changed.length)} changed, ${count(unchanged.length)} unchanged, ` +

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 
-import { plural } from '../../console/format.js'
+import { plural } from '../../format.js'
 import { logChange } from '../../console/log/logChange.js'
 import { columns, insertInto, sql } from '../../database/index.js'
 import { Refusal } from '../../http/Refusal.js'

@@ -1,6 +1,6 @@
 import { groupBy } from '@adit/rules'
 
-import { plural } from '../../console/format.js'
+import { plural } from '../../format.js'
 import { differences } from '../../console/log/logChange.js'
 import { listed, quoted } from '../wording.js'
 import { titleOf } from './header.js'

@@ -1,4 +1,4 @@
-import { plural } from '../../console/format.js'
+import { plural } from '../../format.js'
 import { listed, quoted, unreadable } from '../wording.js'
 import { columnsOf, fieldsMissingFrom, HEADER_WITHIN_ROWS, REQUIRED_FIELDS, titleOf } from './header.js'
 import { personIn, tidied } from './personIn.js'

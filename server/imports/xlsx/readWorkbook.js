@@ -1,6 +1,6 @@
 import { posix } from 'node:path'
 
-import { count } from '../../console/format.js'
+import { count } from '../../format.js'
 import { openArchive } from '../files/archive.js'
 import { walkXml } from '../files/walkXml.js'
 import { IMPORT_LIMITS } from '../limits.js'
