@@ -1,7 +1,7 @@
 import { FACE_MODEL_ID, mayClockAt } from '@adit/rules'
 import { createSelector } from '@reduxjs/toolkit'
 
-import { selectRecords } from '../records'
+import { selectRecords, wasNeverFiled } from '../records'
 import { selectEmployeesByName } from '../roster'
 import { selectAccount } from '../session/sessionSlice'
 
@@ -12,13 +12,11 @@ const arrivalOf = (template) => template.receivedAt ? Date.parse(template.receiv
 const isLater = (template, other) =>
   arrivalOf(template) === arrivalOf(other) ? template.sequence > other.sequence : arrivalOf(template) > arrivalOf(other)
 
-const wasRefused = (template) => template.syncError && !template.receivedAt
-
 /** Each enrolled employee's one template for this handset's model, as a Map by employee id. */
 export const selectTemplates = createSelector([(state) => selectRecords(state, 'face-templates')], (templates) => {
   const latest = new Map()
   for (const template of templates) {
-    const isUsable = template.modelId === FACE_MODEL_ID && template.sealedVector && !wasRefused(template)
+    const isUsable = template.modelId === FACE_MODEL_ID && template.sealedVector && !wasNeverFiled(template)
     const other = latest.get(template.employeeId)
     if (isUsable && (!other || isLater(template, other))) latest.set(template.employeeId, template)
   }

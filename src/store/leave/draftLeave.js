@@ -1,6 +1,6 @@
 import { findOverlappingLeave, leaveProblems } from '@adit/rules'
 
-import { wasNeverFiled } from './selectors'
+import { wasNeverFiled } from '../records'
 
 /**
  * The `fields` that filing a form would store, their `problems` as { field: problem }, and the `clash` among the

@@ -6,9 +6,6 @@ import { selectRecords } from '../records'
 import { selectCrewMembers, selectEmployees, selectOwnEmployee } from '../roster'
 import { selectAccount } from '../session/sessionSlice'
 
-/** The server refused the request itself, so it exists on this handset alone. */
-export const wasNeverFiled = (request) => Boolean(request.syncError) && !request.receivedAt
-
 export const mayBeWithdrawn = (request) => request.status === 'pending' && !request.syncError
 
 const selectIdsOfSelfAndCrew = createSelector([selectEmployees, selectAccount], (employees, account) =>

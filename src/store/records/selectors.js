@@ -66,3 +66,6 @@ const tallyAll = weakMapMemoize((records) =>
 export const selectQueueCounts = (state) => tallyAll(state.records)
 
 export const selectLastSequence = (state) => postsIn(state.records).at(-1)?.sequence ?? 0
+
+/** The server refused the record itself, not a later change, so it exists on this handset alone. */
+export const wasNeverFiled = (record) => Boolean(record.syncError) && !record.receivedAt

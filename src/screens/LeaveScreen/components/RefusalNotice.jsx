@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { dismissRefusal, wasNeverFiled } from '../../../store/leave'
+import { dismissRefusal } from '../../../store/leave'
+import { wasNeverFiled } from '../../../store/records'
 import { AditButton, AditFailure, AditNotice } from '../../../ui'
 import { useAttempt } from '../../hooks/useAttempt'
 import { useRefusalText } from '../../hooks/useRefusalText'
