@@ -1,6 +1,8 @@
 import { userInfo } from 'node:os'
 import pg from 'pg'
 
+import { blankOf } from '../blankOf.js'
+
 // As psql does for an address with no user. pg looks only at $USER, which services and containers often lack.
 pg.defaults.user ||= userInfo().username
 
@@ -38,8 +40,9 @@ function queriesOn (connection) {
   async function rows ({ text, values }) {
     const result = await connection.query({ text, values, rowMode: 'array' }).catch(explain)
     const names = result.fields.map((field) => camelCase(field.name))
+    const blank = blankOf(names)
     return result.rows.map((cells) => {
-      const row = {}
+      const row = { ...blank }
       names.forEach((name, index) => { row[name] = cells[index] })
       return row
     })

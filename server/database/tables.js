@@ -1,5 +1,7 @@
 import sql, { raw } from 'sql-template-tag'
 
+import { blankOf } from '../blankOf.js'
+
 // Table and field names here come from the code, never from a request.
 
 const snakeCase = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)
@@ -9,8 +11,9 @@ export const columns = (fields) => raw(fields.map(snakeCase).join(', '))
 // All the records travel as one JSON parameter, and PostgreSQL converts each field to its column's type.
 function selectFromRecords (table, fields, records) {
   const names = fields.map(snakeCase)
+  const blank = blankOf(names)
   const rows = records.map((record) => {
-    const row = {}
+    const row = { ...blank }
     fields.forEach((field, index) => { row[names[index]] = record[field] })
     return row
   })

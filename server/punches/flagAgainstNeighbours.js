@@ -1,4 +1,4 @@
-import { groupBy, repeats } from '@adit/rules'
+import { byText, groupBy, repeats } from '@adit/rules'
 
 import { sql } from '../database/index.js'
 
@@ -23,10 +23,13 @@ const readNeighbours = (db, punches) => db.rows(sql`
     (${COUNTED_PUNCHES} and at > new.at order by at limit 1)
   ) neighbour`)
 
+// Every instant here is spelt alike, so it sorts as text.
+const byDate = (a, b) => byText(a.at, b.at)
+
 /** Flags the new punches that repeat another, and works out `withoutOpenIn` for a terminal that does not say. */
 export async function flagAgainstNeighbours (db, punches) {
   const isNew = new Set(punches)
-  const all = [...await readNeighbours(db, punches), ...punches].sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+  const all = [...await readNeighbours(db, punches), ...punches].sort(byDate)
 
   for (const history of groupBy(all, (punch) => punch.employeeId + punch.tunnelId).values()) {
     let before = null

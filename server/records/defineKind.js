@@ -1,3 +1,4 @@
+import { blankOf } from '../blankOf.js'
 import { boolean, fields, instant, listOf, oneOf, uuid } from '../http/schemas.js'
 
 const sequence = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER }
@@ -34,10 +35,12 @@ export const closes = listOf(uuid, 5000)
 export function defineKind ({ required, optional, derived = {}, ...kind }) {
   const schema = fields({ id: uuid, ...required }, { ...optional, handsetId: uuid, sequence, timeInDoubt: boolean })
   const storedSchema = kind.storedSchema ?? { ...schema, properties: { ...schema.properties, ...derived, ...ARRIVAL } }
+  const storedFields = Object.keys(storedSchema.properties)
   return {
     schema,
     storedSchema,
-    storedFields: Object.keys(storedSchema.properties),
+    storedFields,
+    blank: blankOf(storedFields),
     mayRead: kind.mayDo,
     admit: (record) => record,
     amend: (record) => record,

@@ -17,10 +17,13 @@ const ROUTES = KINDS.map(({ route }) => route).join(', ')
 const batchItem = { description: `{ route, record }, where route is one of: ${ROUTES}` }
 const batchResult = fields({ status: count, body: { type: 'object', description: 'The record as stored, or a refusal.' } })
 
+const fitsLimit = (item, { headers }) =>
+  Number(headers['content-length']) <= LIMITS.recordBytes || Buffer.byteLength(JSON.stringify(item)) <= LIMITS.recordBytes
+
 function readBatchItem (request, item) {
   const kind = kindAt(item?.route)
   if (!kind) return new Refusal(404, 'notFound', `"route" must be one of: ${ROUTES}.`)
-  if (Buffer.byteLength(JSON.stringify(item)) > LIMITS.recordBytes) return tooLarge(`${LIMITS.recordBytes / 1024} KB`)
+  if (!fitsLimit(item, request)) return tooLarge(`${LIMITS.recordBytes / 1024} KB`)
 
   const isValid = request.compileValidationSchema(kind.schema)
   return isValid(item.record) ? { kind, body: item.record, session: request.session } : explainSchemaErrors(isValid.errors)

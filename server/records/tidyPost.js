@@ -13,7 +13,7 @@ function respell (value, schema) {
 
 /** What a valid request body states: its known fields, with null for those that it leaves out. */
 export function statedIn (kind, body) {
-  const stated = {}
+  const stated = { ...kind.blank }
   for (const field in kind.schema.properties) stated[field] = respell(body[field], kind.schema.properties[field])
 
   for (const act of laterActsOf(kind.route).filter((act) => act.at && !act.isDone(stated))) {
