@@ -1,5 +1,5 @@
 import {
-  finishedTrips, HANDED_OVER, HANDSET_KEEPS_MS, HOUR, mayClockAt, personIdOf, rollEndTime, timeOfRecord
+  canLeaveOut, finishedTrips, HANDED_OVER, HANDSET_KEEPS_MS, HOUR, mayClockAt, personIdOf, rollEndTime, timeOfRecord
 } from '@adit/rules'
 
 import { postsDiscarded, recordsDropped, selectItems, selectPosts, selectQueue, selectRecords } from '../../records'
@@ -21,10 +21,12 @@ function finishedMovements (state, before) {
   const tunnelIds = [...new Set(movements.map(({ record }) => record.tunnelId))]
   const queuedIds = new Set(selectQueue(state).map(({ record }) => record.id))
 
-  const finishedIds = new Set(tunnelIds
-    .flatMap((tunnelId) => finishedTrips(tunnelId, items, before))
-    .filter((trip) => !trip.ids.some((id) => queuedIds.has(id)))
-    .flatMap((trip) => trip.ids))
+  function droppableTrips (tunnelId) {
+    const uploaded = finishedTrips(tunnelId, items, before).filter((trip) => !trip.ids.some((id) => queuedIds.has(id)))
+    return canLeaveOut(tunnelId, items, uploaded) ? uploaded : []
+  }
+
+  const finishedIds = new Set(tunnelIds.flatMap(droppableTrips).flatMap((trip) => trip.ids))
   return movements.filter(({ record }) => finishedIds.has(record.id))
 }
 
