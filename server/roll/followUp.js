@@ -31,11 +31,11 @@ async function followUpMovements (db, items) {
   })
   const clears = await readClears(db, mayBeAlarmedBy(movements))
 
-  for (const [tunnelId, inTunnel] of groupBy(movements, ({ tunnelId }) => tunnelId)) {
+  await Promise.all([...groupBy(movements, ({ tunnelId }) => tunnelId)].map(async ([tunnelId, inTunnel]) => {
     await resettle(db, tunnelId, inTunnel, items[0].session.now)
     const personIds = [...new Set(inTunnel.map(({ personId }) => personId))]
     await checkClears(db, clears.filter((clear) => clear.tunnelId === tunnelId), personIds)
-  }
+  }))
 }
 
 /**
