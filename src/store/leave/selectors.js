@@ -1,4 +1,4 @@
-import { handlesLeaveOf } from '@adit/rules'
+import { byText, handlesLeaveOf } from '@adit/rules'
 import { createSelector } from '@reduxjs/toolkit'
 
 import { sortByName } from '../../tools/sortByName'
@@ -12,7 +12,7 @@ const selectIdsOfSelfAndCrew = createSelector([selectEmployees, selectAccount], 
   new Set(employees.filter((employee) => account && handlesLeaveOf(account, employee)).map(({ id }) => id)))
 
 const refusalsFirst = (a, b) => Boolean(b.syncError) - Boolean(a.syncError)
-const latestFirst = (a, b) => (a.startDate < b.startDate) - (a.startDate > b.startDate)
+const latestFirst = (a, b) => byText(b.startDate, a.startDate)
 
 /** The leave of the user and their crews. A shared handset may hold other people's too. */
 export const selectLeaveRequests = createSelector(
