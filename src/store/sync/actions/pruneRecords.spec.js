@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@adit/rules'
+import { DAY, HOUR, toInstant } from '@adit/rules'
 
 import { server, signedInHandset } from '../../../../test/acceptance/harness'
 import { ana, carl, faceOf, gateOfficer, superintendentA, tunnelA } from '../../../../test/fakeServer'
@@ -6,7 +6,7 @@ import {
   admitVisitor, clockIn, flush, handTo, intercept, listOf, queueOf, see, select, skipAhead, sync
 } from '../../../../test/support/storeSteps'
 import { enrolFace } from '../../faces'
-import { selectRecords } from '../../records'
+import { postsQueued, selectRecords } from '../../records'
 import { cancelCallOut, clearTunnel, startCallOut } from '../../roll'
 import { readClock } from '../../time'
 import { signVisitorOut } from '../../visits'
@@ -138,4 +138,26 @@ it('stops sending an enrolment again after a day, though the database restarts d
   noticeRestore()
 
   expect(queueOf(handset)).toEqual([])
+})
+
+it('keeps a finished trip that is all that shows a refused record to be wrongly dated', async () => {
+  const start = Date.now() - 5 * DAY
+  function publish (route, direction, hour, handsetId, sequence) {
+    const at = toInstant(start + hour * HOUR)
+    const person = { employeeId: ana.id, tunnelId: tunnelA.id, geoStatus: 'accepted' }
+    const record = { id: `${handsetId}-${sequence}`, ...person, direction, at, receivedAt: at, handsetId, sequence }
+    server.publish(route, record)
+    return { route, record, sequence }
+  }
+  const datedTooLate = publish('sightings', 'out', 34, 'H1', 1)
+  publish('punches', 'in', 6, 'H1', 2)
+  publish('punches', 'out', 14, 'H1', 3)
+  publish('punches', 'in', 30, 'H2', 4)
+  const lastOut = publish('punches', 'out', 38, 'H2', 5)
+  server.switches.refuses = () => true
+  handset.store.dispatch(postsQueued([datedTooLate, lastOut]))
+
+  await syncNowAndAfter(2 * HOUR)
+
+  expect(listOf(handset, ana)).toBeNull()
 })
